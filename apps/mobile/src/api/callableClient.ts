@@ -1,0 +1,39 @@
+import {
+  AppError,
+  callableSchemas,
+  type CallableName,
+  type CallableRequest,
+  type CallableResponse,
+} from '@shelfwyrm/types';
+import { httpsCallable, type Functions } from 'firebase/functions';
+import type { NetworkMonitor } from '@/platform/types';
+import { convertFirebaseError } from './firebaseErrors';
+
+const CALL_TIMEOUT_MS = 60_000;
+
+export type CallFunction = <Name extends CallableName>(
+  name: Name,
+  request: CallableRequest<Name>,
+) => Promise<CallableResponse<Name>>;
+
+/** The Firebase SDK takes seconds to fail offline, so requests check connectivity first. */
+export function assertOnline(network: Pick<NetworkMonitor, 'isOnline'>, operation: string): void {
+  if (!network.isOnline())
+    throw new AppError('offline', `Device is offline: operation=${operation}`);
+}
+
+/** Creates a typed client for the callable functions. It rejects only with `AppError`. */
+export function createCallableClient(
+  functions: Functions,
+  network: Pick<NetworkMonitor, 'isOnline'>,
+): CallFunction {
+  return async <Name extends CallableName>(name: Name, request: CallableRequest<Name>) => {
+    assertOnline(network, name);
+    try {
+      const { data } = await httpsCallable(functions, name, { timeout: CALL_TIMEOUT_MS })(request);
+      return callableSchemas[name].response.parse(data) as CallableResponse<Name>;
+    } catch (error) {
+      throw convertFirebaseError(error);
+    }
+  };
+}

@@ -1,0 +1,24 @@
+import { AppError, errorPayloadSchema, type ErrorCode } from '@shelfwyrm/types';
+import { FirebaseError } from 'firebase/app';
+
+const ERROR_CODE_BY_FIREBASE_CODE: Partial<Record<string, ErrorCode>> = {
+  'auth/network-request-failed': 'offline',
+  'deadline-exceeded': 'timeout',
+  'not-found': 'not_found',
+  'permission-denied': 'permission_denied',
+  unauthenticated: 'unauthenticated',
+  unavailable: 'offline',
+};
+
+function readErrorCode(error: unknown): ErrorCode {
+  if (!(error instanceof FirebaseError)) return 'internal';
+  const payload = errorPayloadSchema.safeParse('details' in error ? error.details : undefined);
+  if (payload.success) return payload.data.code;
+  return ERROR_CODE_BY_FIREBASE_CODE[error.code.replace('functions/', '')] ?? 'internal';
+}
+
+/** Converts an Auth, Firestore or Functions error to an `AppError`. */
+export function convertFirebaseError(error: unknown): AppError {
+  if (error instanceof AppError) return error;
+  return new AppError(readErrorCode(error), String(error), { cause: error });
+}

@@ -1,0 +1,34 @@
+import { getErrorCode, type ErrorCode } from '@shelfwyrm/types';
+
+const ERROR_MESSAGES: Record<ErrorCode, string> = {
+  internal: 'Something went wrong. Please try again.',
+  offline: "You're offline. Reconnect and try again.",
+  timeout: 'That took too long. Check your connection and try again.',
+  unauthenticated: 'Please sign in again.',
+  permission_denied: "You don't have access to that.",
+  invalid_request: "Some of those details aren't valid. Check them and try again.",
+  not_found: "That's no longer available.",
+  rate_limited: "You've reached the limit for one minute. Wait a moment and try again.",
+  sign_in_failed: "We couldn't sign you in with Google. Please try again.",
+  profile_missing: 'Finish setting up your profile first.',
+  account_deleting: 'This account is being deleted.',
+  storage_write_failed: "We couldn't save on this device. Free up some space and try again.",
+  item_listed: 'End the listing first',
+  item_in_trade: 'This item is part of a trade. Finish the trade first.',
+  sync_rejected: "A change couldn't be synced. It's still saved on this device.",
+  upload_failed: "A photo couldn't be uploaded. We'll keep trying.",
+  image_invalid: "That file isn't a photo we can read. Try a JPEG or PNG.",
+  image_too_large: 'That photo is too large. The limit is 10 MB and 50 megapixels.',
+  scan_quota_exceeded: "You've used all your scans this month. Adding manually is always free.",
+  scan_timeout: "The scan took too long, so it wasn't counted. Please try again.",
+  scan_failed: "The scan didn't work, so it wasn't counted. Please try again.",
+};
+
+export function getMessageForCode(code: ErrorCode): string {
+  return ERROR_MESSAGES[code];
+}
+
+/** Returns the user-facing sentence for any thrown value. */
+export function getErrorMessage(error: unknown): string {
+  return getMessageForCode(getErrorCode(error));
+}

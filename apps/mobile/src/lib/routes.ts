@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Category, Identification } from '@shelfwyrm/types';
+
+export type ItemEditorParams =
+  | { mode: 'create'; category?: Category; armyId?: string }
+  | { mode: 'edit' | 'duplicate'; itemId: string }
+  | { mode: 'scan'; photoUri: string; identification: Identification };
+
+export type TabParamList = {
+  Inventory: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  ItemDetail: { itemId: string };
+  ItemEditor: ItemEditorParams;
+  Armies: undefined;
+  ArmyDetail: { armyId: string };
+  Scan: undefined;
+  EditProfile: undefined;
+  Suggestion: undefined;
+};
+
+export type ScreenProps<Route extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Route
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,100 @@
+import type { ComponentType, Ref } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export interface GoogleSignIn {
+  /** Resolves to `null` when the user cancels. */
+  getIdToken: () => Promise<string | null>;
+  signOut: () => Promise<void>;
+}
+
+/** The subset of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+  getMany: (keys: string[]) => Promise<Record<string, string | null>>;
+  setMany: (entries: Record<string, string>) => Promise<void>;
+  removeMany: (keys: string[]) => Promise<void>;
+  getAllKeys: () => Promise<string[]>;
+}
+
+export interface NetworkMonitor {
+  isOnline: () => boolean;
+  /** Calls `listener` when `isOnline()` changes. Returns the unsubscribe function. */
+  subscribe: (listener: () => void) => () => void;
+}
+
+export type CameraPermission = 'granted' | 'denied';
+
+export interface CameraPreviewHandle {
+  /** Resolves to the URI of a temporary image file. */
+  capturePhoto: () => Promise<string>;
+}
+
+export interface CameraPreviewProps {
+  ref: Ref<CameraPreviewHandle>;
+  isActive: boolean;
+  /** Called when the device has no camera or the capture session fails. */
+  onError: (error: unknown) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface Camera {
+  /** Prompts only while the system still allows a prompt. */
+  requestPermission: () => Promise<CameraPermission>;
+  openSettings: () => Promise<void>;
+  Preview: ComponentType<CameraPreviewProps>;
+}
+
+export interface PhotoPicker {
+  /** Resolves to the URIs of temporary image files; empty when the user cancels. */
+  pickPhotos: (source: 'library' | 'camera', maxCount: number) => Promise<string[]>;
+}
+
+export interface ImageResizer {
+  /** Resolves to the URI of a temporary upright JPEG whose longer side is at most `maxSidePx`. */
+  resizeImage: (uri: string, maxSidePx: number) => Promise<string>;
+}
+
+/** Durable files are addressed by `fileName`, because their URIs can change between launches. */
+export interface FileStore {
+  readBytes: (uri: string) => Promise<Uint8Array>;
+  writeFile: (fileName: string, bytes: Uint8Array) => Promise<void>;
+  getFileUri: (fileName: string) => Promise<string>;
+  /** Succeeds when the file does not exist. */
+  removeFile: (fileName: string) => Promise<void>;
+}
+
+export interface DeviceLocale {
+  languageTag: string;
+  countryCode: string;
+  currencyCode: string;
+}
+
+export interface HttpRequest {
+  method: 'GET' | 'PUT' | 'POST' | 'DELETE';
+  url: string;
+  headers: Record<string, string>;
+  body?: Uint8Array;
+  timeoutMs: number;
+}
+
+export interface HttpResponse {
+  status: number;
+  body: Uint8Array;
+}
+
+/** Sends a binary request. Rejects only on a network failure or a timeout. */
+export type HttpTransport = (request: HttpRequest) => Promise<HttpResponse>;
+
+export interface Platform {
+  googleSignIn: GoogleSignIn;
+  storage: KeyValueStorage;
+  network: NetworkMonitor;
+  camera: Camera;
+  photoPicker: PhotoPicker;
+  imageResizer: ImageResizer;
+  files: FileStore;
+  locale: DeviceLocale;
+  hideSplashScreen: () => Promise<void>;
+}

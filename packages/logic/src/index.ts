@@ -1,0 +1,2 @@
+export * from './scanQuota';
+export * from './stageCounts';

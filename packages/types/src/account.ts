@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { shippingAddressSchema } from './address';
+import { LIMITS } from './limits';
+import {
+  countryCodeSchema,
+  createTextSchema,
+  emptySchema,
+  idSchema,
+  instantSchema,
+} from './primitives';
+
+export const profileFieldsSchema = z.object({
+  displayName: createTextSchema(LIMITS.displayNameLength).min(1, 'Enter a display name'),
+  country: countryCodeSchema,
+});
+export type ProfileFields = z.infer<typeof profileFieldsSchema>;
+
+/** `users/{uid}`. The owner updates `displayName`, `country` and `shippingAddress` only. */
+export const userSchema = z.object({
+  ...profileFieldsSchema.shape,
+  id: idSchema,
+  authSubject: z.string(),
+  shippingAddress: shippingAddressSchema.nullable(),
+  isPremium: z.boolean(),
+  premiumUntil: instantSchema.nullable(),
+  packScans: z.int().nonnegative(),
+  ratingAvg: z.number(),
+  ratingCount: z.int().nonnegative(),
+  payoutAccountId: z.string().nullable(),
+  suspended: z.boolean(),
+  deletionStartedAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+/** `publicProfiles/{uid}`. */
+export const publicProfileSchema = userSchema
+  .pick({ id: true, displayName: true, ratingAvg: true, ratingCount: true, createdAt: true })
+  .extend({ saleCount: z.int().nonnegative(), tradeCount: z.int().nonnegative() });
+export type PublicProfile = z.infer<typeof publicProfileSchema>;
+
+/** `suggestions/{id}`. */
+export const suggestionSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  text: createTextSchema(LIMITS.messageLength).min(1, 'Write your suggestion first'),
+  createdAt: instantSchema,
+});
+export type Suggestion = z.infer<typeof suggestionSchema>;
+
+export const accountCallables = {
+  createProfile: { request: profileFieldsSchema, response: userSchema },
+  getServerTime: { request: emptySchema, response: z.object({ now: instantSchema }) },
+};

@@ -1,0 +1,16 @@
+import type { z } from 'zod';
+import { accountCallables } from './account';
+import { scanCallables } from './scan';
+
+/** The request and response schema of every callable function, by function name. */
+export const callableSchemas = {
+  ...accountCallables,
+  ...scanCallables,
+};
+
+type CallableSchemas = typeof callableSchemas;
+export type CallableName = keyof CallableSchemas;
+export type CallableRequest<Name extends CallableName> = z.infer<CallableSchemas[Name]['request']>;
+export type CallableResponse<Name extends CallableName> = z.infer<
+  CallableSchemas[Name]['response']
+>;

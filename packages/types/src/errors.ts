@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+export const errorCodeSchema = z.enum([
+  'internal',
+  'offline',
+  'timeout',
+  'unauthenticated',
+  'permission_denied',
+  'invalid_request',
+  'not_found',
+  'rate_limited',
+  'sign_in_failed',
+  'profile_missing',
+  'account_deleting',
+  'storage_write_failed',
+  'item_listed',
+  'item_in_trade',
+  'sync_rejected',
+  'upload_failed',
+  'image_invalid',
+  'image_too_large',
+  'scan_quota_exceeded',
+  'scan_timeout',
+  'scan_failed',
+]);
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+
+/** The `details` of a failed callable and the JSON body of a failed HTTP function. */
+export const errorPayloadSchema = z.object({ code: errorCodeSchema });
+
+/** An expected failure. `message` is technical; the app maps `code` to the text that users read. */
+export class AppError extends Error {
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'AppError';
+    this.code = code;
+  }
+}
+
+export function getErrorCode(error: unknown): ErrorCode {
+  return error instanceof AppError ? error.code : 'internal';
+}

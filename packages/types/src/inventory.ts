@@ -1,0 +1,148 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+import {
+  calendarDateSchema,
+  colorHexSchema,
+  createTextSchema,
+  currencyCodeSchema,
+  idSchema,
+  instantSchema,
+  mediaKeySchema,
+} from './primitives';
+
+export const categorySchema = z.enum([
+  'paint',
+  'miniature',
+  'board_game',
+  'puzzle',
+  'book',
+  'tool',
+  'accessory',
+]);
+export type Category = z.infer<typeof categorySchema>;
+
+export const conditionSchema = z.enum(['new_sealed', 'new_open', 'used', 'painted', 'damaged']);
+export type Condition = z.infer<typeof conditionSchema>;
+
+export const ownershipStatusSchema = z.enum(['owned', 'wishlist']);
+export type OwnershipStatus = z.infer<typeof ownershipStatusSchema>;
+
+export const paintingStageSchema = z.enum(['unassembled', 'assembled', 'primed', 'painted']);
+export type PaintingStage = z.infer<typeof paintingStageSchema>;
+
+export const quantitySchema = z
+  .int('Enter a whole number')
+  .min(0, 'Enter 0 or more')
+  .max(LIMITS.quantity, 'Enter 1,000,000 or less');
+
+/** Units per painting stage. The counts sum to the item's `quantity`. */
+export const stageCountsSchema = z.record(paintingStageSchema, quantitySchema);
+export type StageCounts = z.infer<typeof stageCountsSchema>;
+
+const nameSchema = createTextSchema(LIMITS.nameLength).min(1, 'Enter a name');
+const optionalTextSchema = createTextSchema(LIMITS.nameLength).nullable();
+
+/** The fields of an item that its owner edits. Every key is present; `null` means unknown. */
+export const itemContentSchema = z.object({
+  category: categorySchema,
+  name: nameSchema,
+  brand: optionalTextSchema,
+  line: optionalTextSchema,
+  colorName: optionalTextSchema,
+  colorHex: colorHexSchema.nullable(),
+  capacity: optionalTextSchema,
+  edition: optionalTextSchema,
+  system: optionalTextSchema,
+  publisher: optionalTextSchema,
+  faction: optionalTextSchema,
+  productCode: optionalTextSchema,
+  barcode: optionalTextSchema,
+  storageLocation: optionalTextSchema,
+  armyId: idSchema.nullable(),
+  quantity: quantitySchema,
+  condition: conditionSchema,
+  ownershipStatus: ownershipStatusSchema,
+  stageCounts: stageCountsSchema.nullable(),
+  openedOn: calendarDateSchema.nullable(),
+  /** Per unit, in minor units of `currencyCode`. 0 is a gift. */
+  pricePaidCents: z
+    .int()
+    .min(0, 'Enter 0 or more')
+    .max(LIMITS.pricePaidCents, 'Enter a smaller price')
+    .nullable(),
+  currencyCode: currencyCodeSchema.nullable(),
+  notes: createTextSchema(LIMITS.notesLength).nullable(),
+  photoKeys: z
+    .array(mediaKeySchema)
+    .max(LIMITS.photoCount, `Use ${LIMITS.photoCount} photos or fewer`),
+  source: z.enum(['scan', 'manual']),
+});
+export type ItemContent = z.infer<typeof itemContentSchema>;
+
+/** Firestore documents also hold `updatedAt`, a server timestamp that only the pull reads. */
+export const syncMetadataSchema = z.object({
+  id: idSchema,
+  ownerId: idSchema,
+  editedAt: instantSchema,
+  deletedAt: instantSchema.nullable(),
+});
+export type SyncMetadata = z.infer<typeof syncMetadataSchema>;
+
+/** The fields of an item that only the server writes. */
+export const itemServerFieldsSchema = z.object({
+  listedIn: idSchema.nullable(),
+  tradeOfferId: idSchema.nullable(),
+  /** Cumulative units sold or traded. */
+  soldQuantity: z.int().nonnegative(),
+});
+export type ItemServerFields = z.infer<typeof itemServerFieldsSchema>;
+
+export const itemSchema = z.object({
+  ...itemContentSchema.shape,
+  ...syncMetadataSchema.shape,
+  ...itemServerFieldsSchema.shape,
+});
+export type Item = z.infer<typeof itemSchema>;
+
+export const armyContentSchema = z.object({ name: nameSchema, faction: optionalTextSchema });
+export type ArmyContent = z.infer<typeof armyContentSchema>;
+
+export const armySchema = z.object({ ...armyContentSchema.shape, ...syncMetadataSchema.shape });
+export type Army = z.infer<typeof armySchema>;
+
+export const INITIAL_ITEM_SERVER_FIELDS: ItemServerFields = {
+  listedIn: null,
+  tradeOfferId: null,
+  soldQuantity: 0,
+};
+
+export function createItemContent(
+  fields: Pick<ItemContent, 'category' | 'name'> & Partial<ItemContent>,
+): ItemContent {
+  return {
+    brand: null,
+    line: null,
+    colorName: null,
+    colorHex: null,
+    capacity: null,
+    edition: null,
+    system: null,
+    publisher: null,
+    faction: null,
+    productCode: null,
+    barcode: null,
+    storageLocation: null,
+    armyId: null,
+    quantity: 1,
+    condition: 'new_open',
+    ownershipStatus: 'owned',
+    stageCounts: null,
+    openedOn: null,
+    pricePaidCents: null,
+    currencyCode: null,
+    notes: null,
+    photoKeys: [],
+    source: 'manual',
+    ...fields,
+  };
+}

@@ -1,0 +1,15 @@
+const MEGABYTE = 1024 * 1024;
+
+/** Input limits. `firestore.rules` repeats the ones that apply to client writes. */
+export const LIMITS = {
+  nameLength: 300,
+  displayNameLength: 50,
+  notesLength: 10_000,
+  messageLength: 2_000,
+  quantity: 1_000_000,
+  pricePaidCents: 1_000_000_000_000,
+  photoCount: 12,
+  uploadBytes: 10 * MEGABYTE,
+  uploadPixels: 50_000_000,
+  scansPerMinute: 30,
+} as const;
