@@ -1,0 +1,20 @@
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+const UNITS = [
+  { unitName: 'day', unitMs: DAY_MS },
+  { unitName: 'hour', unitMs: HOUR_MS },
+  { unitName: 'minute', unitMs: MINUTE_MS },
+];
+
+/**
+ * Formats `durationMs` in its largest whole unit. It rounds down, so the time remaining until a
+ * deadline is never overstated.
+ */
+export function formatDuration(durationMs: number): string {
+  const unit = UNITS.find(({ unitMs }) => durationMs >= unitMs);
+  if (!unit) return 'less than a minute';
+  const unitCount = Math.floor(durationMs / unit.unitMs);
+  return `${unitCount} ${unit.unitName}${unitCount === 1 ? '' : 's'}`;
+}

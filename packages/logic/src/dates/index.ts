@@ -1,0 +1,2 @@
+export * from './formatDates';
+export * from './formatDuration';

@@ -1,0 +1,4 @@
+export * from './calculateSpending';
+export * from './currencies';
+export * from './formatMoney';
+export * from './parseMoney';

@@ -1,0 +1,2 @@
+export * from './createItemSearch';
+export * from './sortItems';
