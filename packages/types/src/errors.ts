@@ -13,6 +13,7 @@ export const errorCodeSchema = z.enum([
   'profile_missing',
   'account_deleting',
   'storage_write_failed',
+  'stored_row_corrupt',
   'item_listed',
   'item_in_trade',
   'sync_rejected',

@@ -22,3 +22,5 @@ export type CallableHandler<Name extends CallableName> = (
   context: CallContext,
   request: CallableRequest<Name>,
 ) => Promise<CallableResponse<Name>>;
+
+export type CallableHandlers = { [Name in CallableName]: CallableHandler<Name> };

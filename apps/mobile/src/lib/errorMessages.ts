@@ -13,6 +13,8 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   profile_missing: 'Finish setting up your profile first.',
   account_deleting: 'This account is being deleted.',
   storage_write_failed: "We couldn't save on this device. Free up some space and try again.",
+  stored_row_corrupt:
+    "Some data on this device couldn't be read, so we're restoring it from your account.",
   item_listed: 'End the listing first',
   item_in_trade: 'This item is part of a trade. Finish the trade first.',
   sync_rejected: "A change couldn't be synced. It's still saved on this device.",

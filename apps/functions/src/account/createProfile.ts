@@ -1,0 +1,41 @@
+import type { User } from '@shelfwyrm/types';
+import type { CallableHandler } from '../runtime/context';
+import { findDocument } from '../runtime/documents';
+import { getPublicProfiles, getUsers } from './users';
+
+export const createProfile: CallableHandler<'createProfile'> = (
+  { firestore, caller, now },
+  { displayName, country },
+) =>
+  firestore.runTransaction(async (transaction) => {
+    const reference = getUsers(firestore).doc(caller.userId);
+    const existingUser = await findDocument(reference, transaction);
+    if (existingUser) return existingUser;
+
+    const publicFields = {
+      id: caller.userId,
+      displayName,
+      ratingAvg: 0,
+      ratingCount: 0,
+      createdAt: now,
+    };
+    const user: User = {
+      ...publicFields,
+      authSubject: caller.authSubject,
+      country,
+      shippingAddress: null,
+      isPremium: false,
+      premiumUntil: null,
+      packScans: 0,
+      payoutAccountId: null,
+      suspended: false,
+      deletionStartedAt: null,
+    };
+    transaction.create(reference, user);
+    transaction.set(getPublicProfiles(firestore).doc(user.id), {
+      ...publicFields,
+      saleCount: 0,
+      tradeCount: 0,
+    });
+    return user;
+  });

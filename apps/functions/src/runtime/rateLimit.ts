@@ -1,0 +1,37 @@
+import { AppError, LIMITS } from '@shelfwyrm/types';
+import { MINUTE_MS } from '@shelfwyrm/logic';
+import type { CallContext } from './context';
+import { findDocument, getCollection } from './documents';
+
+const MAX_CALLS_PER_MINUTE = {
+  scan: LIMITS.scansPerMinute,
+};
+
+interface RateLimitWindow {
+  startedAt: number;
+  callCount: number;
+}
+
+/** Counts one `action` for the caller, and throws `rate_limited` past its per-minute limit. */
+export async function enforceRateLimit(
+  { firestore, caller, now }: CallContext,
+  action: keyof typeof MAX_CALLS_PER_MINUTE,
+): Promise<void> {
+  const limit = MAX_CALLS_PER_MINUTE[action];
+  const reference = getCollection<RateLimitWindow>(
+    firestore,
+    `users/${caller.userId}/rateLimits`,
+  ).doc(action);
+  await firestore.runTransaction(async (transaction) => {
+    const stored = await findDocument(reference, transaction);
+    const { startedAt, callCount } =
+      stored && now - stored.startedAt < MINUTE_MS ? stored : { startedAt: now, callCount: 0 };
+    if (callCount >= limit) {
+      throw new AppError(
+        'rate_limited',
+        `Rate limit exceeded: action=${action} limit=${limit}/min`,
+      );
+    }
+    transaction.set(reference, { startedAt, callCount: callCount + 1 });
+  });
+}
