@@ -1,0 +1,20 @@
+import type { FirebaseOptions } from 'firebase/app';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import type { FirebaseServices } from '@/api/BackendContext';
+import { HOST, PROJECT_ID, type Ports } from './ports';
+
+export const EMULATOR_FIREBASE_OPTIONS = {
+  projectId: PROJECT_ID,
+  apiKey: 'demo-api-key',
+} satisfies FirebaseOptions;
+
+export function connectEmulators(
+  { auth, firestore, functions }: FirebaseServices,
+  ports: Ports,
+): void {
+  connectAuthEmulator(auth, `http://${HOST}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firestore, HOST, ports.firestore);
+  connectFunctionsEmulator(functions, HOST, ports.functions);
+}

@@ -1,0 +1,34 @@
+import { createProfile } from '@shelfwyrm/functions/account/createProfile';
+import { getUsers } from '@shelfwyrm/functions/account/users';
+import type { ServerDependencies } from '@shelfwyrm/functions/dependencies';
+import type { CallContext } from '@shelfwyrm/functions/runtime/context';
+import { createServerContext } from '@shelfwyrm/functions/runtime/createContext';
+import type { User } from '@shelfwyrm/types';
+import type { GoogleAccount } from '../accounts';
+
+/**
+ * Creates an Auth user, whose uid is the Google subject, and its profile. Resolves to the context
+ * of a call by that user.
+ */
+export async function createAccount(
+  dependencies: ServerDependencies,
+  { id, displayName }: GoogleAccount,
+  { isStaff = false, country = 'US', ...userFields }: Partial<User> & { isStaff?: boolean },
+): Promise<CallContext> {
+  await dependencies.auth.importUsers([
+    {
+      uid: id,
+      displayName,
+      customClaims: isStaff ? { staff: true } : undefined,
+      providerData: [{ providerId: 'google.com', uid: id, displayName }],
+    },
+  ]);
+  const context = {
+    ...(await createServerContext(dependencies)),
+    caller: { userId: id, authSubject: id, isStaff },
+  };
+  await createProfile(context, { displayName, country });
+  if (Object.keys(userFields).length > 0)
+    await getUsers(dependencies.firestore).doc(id).update(userFields);
+  return context;
+}

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { deleteApp, initializeApp } from 'firebase/app';
+import { getAuth, GoogleAuthProvider, signInWithCredential } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+import { createCallableClient } from '@/api/callableClient';
+import { createGoogleIdToken } from '../../dev/accounts';
+import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../../dev/emulators/connectEmulators';
+import { createAccount } from '../../dev/seed/createAccount';
+import { ports, serverDependencies } from './emulators';
+import { createFakeNetwork } from './fakeNetwork';
+
+export function createGoogleAccount(displayName = 'Test Collector') {
+  return { id: randomUUID(), displayName };
+}
+
+/** Signs `account` in through a new Firebase app, as one more device would. */
+export async function signInDevice(account) {
+  const app = initializeApp(EMULATOR_FIREBASE_OPTIONS, randomUUID());
+  const services = {
+    auth: getAuth(app),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
+  connectEmulators(services, ports);
+  const credential = GoogleAuthProvider.credential(createGoogleIdToken(account));
+  const { user } = await signInWithCredential(services.auth, credential);
+  const network = createFakeNetwork();
+  return {
+    ...services,
+    account,
+    userId: user.uid,
+    network,
+    callFunction: createCallableClient(services.functions, network),
+    dispose: () => deleteApp(app),
+  };
+}
+
+/** Creates an account with a profile, without signing in. `fields` override its user document. */
+export async function createTestAccount({ displayName, isStaff = false, ...fields } = {}) {
+  const account = createGoogleAccount(displayName);
+  await createAccount(serverDependencies, account, { isStaff, ...fields });
+  return { account, userId: account.id, isStaff };
+}
+
+/** Creates an account with a profile and signs it in. */
+export async function createTestUser(options = {}) {
+  const testAccount = await createTestAccount(options);
+  return { ...testAccount, ...(await signInDevice(testAccount.account)) };
+}
