@@ -1,0 +1,106 @@
+import { resizeStageCounts } from '@shelfwyrm/logic';
+import {
+  AppError,
+  armyContentSchema,
+  idSchema,
+  INITIAL_ITEM_SERVER_FIELDS,
+  itemContentSchema,
+  type Army,
+  type Item,
+  type SyncMetadata,
+} from '@shelfwyrm/types';
+import { z } from 'zod';
+import { getLockViolation, type SyncDocument } from './collections';
+import { createPendingRow } from './rows';
+import type { CollectionContext } from './syncContext';
+import type { Inventory } from './types';
+
+const itemDraftSchema = itemContentSchema.extend({ id: idSchema });
+const armyDraftSchema = armyContentSchema.extend({ id: idSchema });
+
+type Mutations = Pick<Inventory, 'saveItems' | 'deleteItems' | 'saveArmies' | 'deleteArmies'>;
+
+function parseDraft<Draft extends { id: string }>(schema: z.ZodType<Draft>, draft: Draft): Draft {
+  const result = schema.safeParse(draft);
+  if (result.success) return result.data;
+  throw new AppError(
+    'invalid_request',
+    `Invalid draft: id=${draft.id} ${z.prettifyError(result.error)}`,
+    { cause: result.error },
+  );
+}
+
+async function saveDocuments<Document extends SyncDocument>(
+  { table, definition, getDeviceTime }: CollectionContext<Document>,
+  buildDocuments: (deviceTime: number) => Document[],
+): Promise<void> {
+  await table.updateRows(() =>
+    buildDocuments(getDeviceTime()).map((document) =>
+      createPendingRow(document, table.getRow(document.id), definition.getPhotoKeys),
+    ),
+  );
+  table.publishSnapshot();
+}
+
+function buildTombstones<Document extends SyncDocument>(
+  { table }: CollectionContext<Document>,
+  ids: readonly string[],
+  deviceTime: number,
+): Document[] {
+  return ids.flatMap((id) => {
+    const document = table.getRow(id)?.document;
+    return document?.deletedAt === null
+      ? [{ ...document, editedAt: deviceTime, deletedAt: deviceTime }]
+      : [];
+  });
+}
+
+/** Creates the local half of each mutation: validate, store as pending, publish. */
+export function createMutations(
+  userId: string,
+  items: CollectionContext<Item>,
+  armies: CollectionContext<Army>,
+): Mutations {
+  function buildMetadata(deviceTime: number): Omit<SyncMetadata, 'id'> {
+    return { ownerId: userId, editedAt: deviceTime, deletedAt: null };
+  }
+
+  function checkLock(item: Item): Item {
+    const currentItem = items.table.getRow(item.id)?.document;
+    const code = currentItem && getLockViolation(item, currentItem);
+    if (code) throw new AppError(code, `Item is locked: id=${item.id}`);
+    return item;
+  }
+
+  return {
+    saveItems: (drafts) =>
+      saveDocuments(items, (deviceTime) =>
+        drafts.map((draft) => {
+          const content = parseDraft(itemDraftSchema, draft);
+          const { listedIn, tradeOfferId, soldQuantity } =
+            items.table.getRow(content.id)?.document ?? INITIAL_ITEM_SERVER_FIELDS;
+          return checkLock({
+            ...content,
+            stageCounts: resizeStageCounts(content.stageCounts, content.quantity),
+            ...buildMetadata(deviceTime),
+            listedIn,
+            tradeOfferId,
+            soldQuantity,
+          });
+        }),
+      ),
+    deleteItems: (itemIds) =>
+      saveDocuments(items, (deviceTime) =>
+        buildTombstones(items, itemIds, deviceTime).map(checkLock),
+      ),
+    saveArmies: (drafts) =>
+      saveDocuments(armies, (deviceTime) =>
+        drafts.map((draft) => ({
+          ...parseDraft(armyDraftSchema, draft),
+          ...buildMetadata(deviceTime),
+        })),
+      ),
+    deleteArmies: (armyIds) =>
+      saveDocuments(armies, (deviceTime) => buildTombstones(armies, armyIds, deviceTime)),
+  };
+}

@@ -1,0 +1,216 @@
+rules_version = '2';
+
+// Validation mirrors the zod schemas in packages/types. A path with no rule is denied.
+// One write may evaluate 1,000 expressions, so item validation binds each value once.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    // Access
+
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function isUser(userId) {
+      return isSignedIn() && request.auth.uid == userId;
+    }
+
+    function isStaff() {
+      return isSignedIn() && request.auth.token.get('staff', false) == true;
+    }
+
+    // Repeated reads of one path are cached, so a transaction uses one of its 20 document accesses.
+    // The read fails, and access is denied, when the user document does not exist.
+    function getUser(userId) {
+      return get(/databases/$(database)/documents/users/$(userId)).data;
+    }
+
+    function isActiveUser(userId) {
+      return isUser(userId) && getUser(userId).deletionStartedAt == null;
+    }
+
+    // Values
+
+    function hasExactKeys(data, keys) {
+      return data.size() == keys.size() && data.keys().hasOnly(keys);
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    function isRequiredText(value, maxLength) {
+      return isText(value, maxLength) && value.matches('(?s)\\s*\\S.*');
+    }
+
+    function isOptionalName(value) {
+      return value == null || (value is string && value.size() <= 300);
+    }
+
+    function isCount(value, maxValue) {
+      return value is int && value >= 0 && value <= maxValue;
+    }
+
+    function isInstant(value) {
+      return isCount(value, 9007199254740991);
+    }
+
+    function isId(value) {
+      return value.matches('[A-Za-z0-9][A-Za-z0-9_-]*') && value.size() <= 200;
+    }
+
+    function isTwoLetterCode(value) {
+      return value.matches('[A-Z]{2}');
+    }
+
+    // timestamp.date fails for a day that the month lacks. Leap years repeat every 400 years.
+    function isCalendarDate(value) {
+      return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
+        && timestamp.date(2000 + int(value[0:4]) % 400, int(value[5:7]), int(value[8:10])) is timestamp;
+    }
+
+    // Accounts
+
+    function isShippingAddress(address) {
+      return hasExactKeys(address, ['fullName', 'street', 'unit', 'city', 'state', 'zip', 'country'])
+        && isRequiredText(address.fullName, 60)
+        && isRequiredText(address.street, 60)
+        && isText(address.unit, 60)
+        && isRequiredText(address.city, 60)
+        && isTwoLetterCode(address.state)
+        && address.zip.matches('[0-9]{5}(-[0-9]{4})?')
+        && isTwoLetterCode(address.country);
+    }
+
+    function isProfileUpdate(user, currentUser) {
+      return user.diff(currentUser).affectedKeys().hasOnly(['displayName', 'country', 'shippingAddress'])
+        && isRequiredText(user.displayName, 50)
+        && isTwoLetterCode(user.country)
+        && (user.shippingAddress == null || isShippingAddress(user.shippingAddress));
+    }
+
+    function isSuggestion(suggestion, suggestionId) {
+      return hasExactKeys(suggestion, ['id', 'userId', 'text', 'createdAt'])
+        && suggestion.id == suggestionId
+        && isId(suggestionId)
+        && isRequiredText(suggestion.text, 2000)
+        && isInstant(suggestion.createdAt);
+    }
+
+    match /users/{userId} {
+      allow get: if isUser(userId);
+      allow update: if isActiveUser(userId) && isProfileUpdate(request.resource.data, resource.data);
+    }
+
+    match /users/{userId}/scanUsage/{month} {
+      allow read: if isUser(userId);
+    }
+
+    match /publicProfiles/{userId} {
+      allow read: if isSignedIn();
+    }
+
+    match /ratings/{ratingId} {
+      allow read: if isSignedIn();
+    }
+
+    match /suggestions/{suggestionId} {
+      allow read: if isStaff();
+      allow create: if isActiveUser(request.resource.data.userId)
+        && isSuggestion(request.resource.data, suggestionId);
+    }
+
+    // Inventory
+
+    function hasSyncMetadata(data, userId, documentId) {
+      return data.id == documentId
+        && isId(documentId)
+        && data.ownerId == userId
+        && data.updatedAt == request.time
+        && isCount(data.editedAt, request.time.toMillis() + 300000)
+        && (resource == null || data.editedAt > resource.data.editedAt)
+        && (data.deletedAt == null || isInstant(data.deletedAt));
+    }
+
+    function isStageCounts(counts) {
+      return counts.size() == 4
+        && isCount(counts.unassembled, 1000000)
+        && isCount(counts.assembled, 1000000)
+        && isCount(counts.primed, 1000000)
+        && isCount(counts.painted, 1000000);
+    }
+
+    // Rules have no loops, so the keys are matched as one string. Splitting it again gives the
+    // same list only when every element is a string without a comma.
+    function isPhotoKeyList(keys) {
+      let joinedKeys = keys.join(',');
+      return keys.size() <= 12
+        && joinedKeys.split(',') == keys
+        && (joinedKeys + ',').matches('((users|listings|offers)(/[A-Za-z0-9_-]+){2,4},)+')
+        && (joinedKeys.size() <= 300 || !joinedKeys.matches('(.*,)?[^,]{301}.*'));
+    }
+
+    // Every key is read here or in the other item checks, so the count excludes unknown keys.
+    function hasItemContent(item) {
+      return item.size() == 33
+        && item.category in ['paint', 'miniature', 'board_game', 'puzzle', 'book', 'tool', 'accessory']
+        && isRequiredText(item.name, 300)
+        && isOptionalName(item.brand)
+        && isOptionalName(item.line)
+        && isOptionalName(item.colorName)
+        && isOptionalName(item.capacity)
+        && isOptionalName(item.edition)
+        && isOptionalName(item.system)
+        && isOptionalName(item.publisher)
+        && isOptionalName(item.faction)
+        && isOptionalName(item.productCode)
+        && isOptionalName(item.barcode)
+        && isOptionalName(item.storageLocation)
+        && (item.colorHex == null || item.colorHex.matches('#[0-9A-Fa-f]{6}'))
+        && (item.armyId == null || isId(item.armyId))
+        && isCount(item.quantity, 1000000)
+        && item.condition in ['new_sealed', 'new_open', 'used', 'painted', 'damaged']
+        && item.ownershipStatus in ['owned', 'wishlist']
+        && (item.stageCounts == null || isStageCounts(item.stageCounts))
+        && (item.openedOn == null || isCalendarDate(item.openedOn))
+        && (item.pricePaidCents == null || isCount(item.pricePaidCents, 1000000000000))
+        && (item.currencyCode == null || item.currencyCode.matches('[A-Z]{3}'))
+        && (item.notes == null || isText(item.notes, 10000))
+        && (item.photoKeys == [] || isPhotoKeyList(item.photoKeys))
+        && item.source in ['scan', 'manual'];
+    }
+
+    function getServerFields(item) {
+      return [item.listedIn, item.tradeOfferId, item.soldQuantity];
+    }
+
+    // An item that is listed or in a trade cannot be deleted or reduced in quantity.
+    function isItemUpdate(item, currentItem) {
+      return getServerFields(item) == getServerFields(currentItem)
+        && ((item.listedIn == null && item.tradeOfferId == null)
+          || (item.deletedAt == null && item.quantity >= currentItem.quantity));
+    }
+
+    function hasArmyContent(army) {
+      return hasExactKeys(army, ['name', 'faction', 'id', 'ownerId', 'editedAt', 'deletedAt', 'updatedAt'])
+        && isRequiredText(army.name, 300)
+        && isOptionalName(army.faction);
+    }
+
+    match /users/{userId}/items/{itemId} {
+      allow read: if isUser(userId);
+      allow create, update: if isActiveUser(userId)
+        && hasSyncMetadata(request.resource.data, userId, itemId)
+        && (resource == null
+          ? getServerFields(request.resource.data) == [null, null, 0]
+          : isItemUpdate(request.resource.data, resource.data))
+        && hasItemContent(request.resource.data);
+    }
+
+    match /users/{userId}/armies/{armyId} {
+      allow read: if isUser(userId);
+      allow create, update: if isActiveUser(userId)
+        && hasSyncMetadata(request.resource.data, userId, armyId)
+        && hasArmyContent(request.resource.data);
+    }
+  }
+}
