@@ -1,10 +1,13 @@
+import type { ErrorCode } from '@shelfwyrm/types';
 import type { StoreApi } from 'zustand/vanilla';
 
 export interface PendingPhoto {
   /** What to display until the upload completes: a durable local file, or the original of a copy. */
   source: { uri: string } | { key: string };
-  /** True after an attempt has failed and a retry is scheduled. */
+  /** True after an attempt has failed. A retry is scheduled unless `rejectionCode` is set. */
   hasFailed: boolean;
+  /** Why the photo can never be uploaded. It stays on the device until it is released. */
+  rejectionCode?: ErrorCode;
 }
 
 export interface PhotoQueueState {

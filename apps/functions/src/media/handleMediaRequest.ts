@@ -1,0 +1,71 @@
+import { AppError, mediaKeySchema } from '@shelfwyrm/types';
+import { z } from 'zod';
+import { readActiveUser } from '../account/users';
+import type { CallContext } from '../runtime/context';
+import type { EndpointRequest, EndpointResponse } from '../runtime/defineEndpoint';
+import { parseRequest } from '../runtime/parseRequest';
+import { authorizeMediaRead } from './authorizeMediaRead';
+import { encodePhoto } from './encodePhoto';
+import { readMedia, releaseMedia, saveMedia, type MediaSize } from './mediaRepository';
+
+const mediaRequestSchema = z.object({
+  method: z.enum(['GET', 'PUT', 'DELETE']),
+  key: mediaKeySchema,
+  size: z.enum(['full', 'thumbnail']).default('full'),
+});
+
+function authorizeMediaWrite({ caller }: CallContext, key: string): void {
+  if (key.startsWith(`users/${caller.userId}/items/`)) return;
+  throw new AppError('permission_denied', `Media write denied: key=${key} userId=${caller.userId}`);
+}
+
+async function uploadPhoto(
+  { firestore, caller }: CallContext,
+  key: string,
+  bytes: Buffer | undefined,
+): Promise<void> {
+  const content = await encodePhoto(bytes ?? Buffer.alloc(0));
+  // Reading the profile in the transaction prevents an upload from outliving account deletion.
+  await firestore.runTransaction(async (transaction) => {
+    await readActiveUser(firestore, caller.userId, transaction);
+    await saveMedia(firestore, transaction, { ...content, key, ownerId: caller.userId });
+  });
+}
+
+async function sendMedia(
+  context: CallContext,
+  key: string,
+  size: MediaSize,
+  response: EndpointResponse,
+): Promise<void> {
+  await authorizeMediaRead(context, key);
+  const { contentType, bytes } = await readMedia(context.firestore, key, size);
+  response
+    // Without Vary, a device's HTTP cache would serve the response to the next account.
+    .vary('Authorization')
+    .set({
+      'Content-Type': contentType,
+      'Cache-Control': 'private, max-age=31536000, immutable',
+      'X-Content-Type-Options': 'nosniff',
+    })
+    .send(bytes);
+}
+
+/** Handles `PUT /{key}`, `GET /{key}?size=full|thumbnail` and `DELETE /{key}`. Each is idempotent. */
+export async function handleMediaRequest(
+  context: CallContext,
+  request: EndpointRequest,
+  response: EndpointResponse,
+): Promise<void> {
+  const { method, key, size } = parseRequest(mediaRequestSchema, {
+    method: request.method,
+    key: request.path.slice(1),
+    size: request.query.size,
+  });
+  if (method === 'GET') return sendMedia(context, key, size, response);
+
+  authorizeMediaWrite(context, key);
+  if (method === 'PUT') await uploadPhoto(context, key, request.rawBody);
+  else await releaseMedia(context.firestore, key, context.now);
+  response.status(204).end();
+}

@@ -1,0 +1,127 @@
+import { MINUTE_MS } from '@shelfwyrm/logic';
+import { AppError, getErrorCode, type ErrorCode } from '@shelfwyrm/types';
+import type { MediaStore } from '@/api/mediaStore';
+import type { NetworkMonitor } from '@/platform/types';
+import { attemptPhotoTask } from './attemptPhotoTask';
+import type { PhotoTask } from './photoTask';
+import type { PhotoTaskTable } from './photoTaskTable';
+
+const MAX_CONCURRENT_ATTEMPTS = 3;
+const INITIAL_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = MINUTE_MS;
+/** This device has no bytes to upload, so `flush` neither waits for the task nor reports it. */
+const MISSING_SOURCE_CODES: ErrorCode[] = ['not_found', 'stored_row_corrupt'];
+
+interface Backoff {
+  delayMs: number;
+  isSourceMissing: boolean;
+}
+
+interface FlushRequest {
+  resolve: () => void;
+  reject: (error: AppError) => void;
+}
+
+export interface PhotoScheduler {
+  /** Starts the attempts that are due. Call it after changing the table. */
+  runDueTasks: () => void;
+  flush: () => Promise<void>;
+  start: () => void;
+  /** Does not wait for requests in flight; their tasks stay stored and are repeated. */
+  stop: () => void;
+}
+
+/** Runs tasks concurrently, each with its own exponential backoff. */
+export function createPhotoScheduler(
+  table: PhotoTaskTable,
+  mediaStore: MediaStore,
+  network: NetworkMonitor,
+): PhotoScheduler {
+  const activeKeys = new Set<string>();
+  const backoffs = new WeakMap<PhotoTask, Backoff>();
+  const retryTimers = new Map<PhotoTask, ReturnType<typeof setTimeout>>();
+  const flushRequests: FlushRequest[] = [];
+  let unsubscribe: (() => void) | null = null;
+
+  function settleFlushRequests(error?: AppError): void {
+    for (const { resolve, reject } of flushRequests.splice(0)) {
+      if (error) reject(error);
+      else resolve();
+    }
+  }
+
+  function handleFailure(task: PhotoTask, cause: unknown): void {
+    const code = getErrorCode(cause);
+    const isSourceMissing = MISSING_SOURCE_CODES.includes(code);
+    const delayMs = backoffs.get(task)?.delayMs ?? INITIAL_RETRY_DELAY_MS;
+    backoffs.set(task, { delayMs: Math.min(delayMs * 2, MAX_RETRY_DELAY_MS), isSourceMissing });
+    const timer = setTimeout(() => {
+      retryTimers.delete(task);
+      runDueTasks();
+    }, delayMs);
+    retryTimers.set(task, timer);
+    if (task.type !== 'remove' && !isSourceMissing) {
+      settleFlushRequests(new AppError(code, `Photo upload failed: key=${task.key}`, { cause }));
+    }
+  }
+
+  async function runTask(task: PhotoTask): Promise<void> {
+    const isCurrent = (): boolean => unsubscribe !== null && table.tasks.get(task.key) === task;
+    activeKeys.add(task.key);
+    try {
+      await attemptPhotoTask(task, table, mediaStore, isCurrent);
+    } catch (error) {
+      if (unsubscribe) handleFailure(task, error);
+    }
+    activeKeys.delete(task.key);
+    runDueTasks();
+  }
+
+  function runDueTasks(): void {
+    const tasks = [...table.tasks.values()].filter((task) => !task.rejectionCode);
+    const uploads = tasks.filter((task) => task.type !== 'remove');
+    const isAwaitingSource = (task: PhotoTask): boolean =>
+      retryTimers.has(task) && backoffs.get(task)?.isSourceMissing === true;
+    if (uploads.every(isAwaitingSource)) settleFlushRequests();
+    if (!unsubscribe || !network.isOnline()) {
+      settleFlushRequests(
+        new AppError('offline', `Photo queue is offline or stopped: uploadCount=${uploads.length}`),
+      );
+      return;
+    }
+
+    // The source of a copy is removed only after the copy exists.
+    const sourceKeys = new Set(
+      uploads.map((task) => (task.type === 'copy' ? task.sourceKey : null)),
+    );
+    const removals = tasks.filter(({ type, key }) => type === 'remove' && !sourceKeys.has(key));
+    for (const task of [...uploads, ...removals]) {
+      if (activeKeys.size >= MAX_CONCURRENT_ATTEMPTS) break;
+      if (!activeKeys.has(task.key) && !retryTimers.has(task)) void runTask(task);
+    }
+  }
+
+  function cancelBackoffs(): void {
+    retryTimers.forEach((timer) => clearTimeout(timer));
+    retryTimers.clear();
+    runDueTasks();
+  }
+
+  return {
+    runDueTasks,
+    flush: () =>
+      new Promise((resolve, reject) => {
+        flushRequests.push({ resolve, reject });
+        cancelBackoffs();
+      }),
+    start() {
+      unsubscribe ??= network.subscribe(cancelBackoffs);
+      runDueTasks();
+    },
+    stop() {
+      unsubscribe?.();
+      unsubscribe = null;
+      cancelBackoffs();
+    },
+  };
+}
