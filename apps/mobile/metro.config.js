@@ -1,0 +1,11 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Debug builds request dev/native/index, which is outside the workspaces that Metro watches.
+const devDirectory = path.resolve(__dirname, '../../dev');
+if (existsSync(devDirectory)) config.watchFolders.push(devDirectory);
+
+module.exports = config;
