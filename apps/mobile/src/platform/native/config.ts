@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+const requiredStringSchema = z.string().trim().min(1, 'Expected a non-empty string');
+const clientIdSchema = z
+  .string()
+  .endsWith('.apps.googleusercontent.com', 'Expected <id>.apps.googleusercontent.com');
+
+const configSchema = z.object({
+  firebase: z.object({
+    apiKey: requiredStringSchema,
+    projectId: requiredStringSchema,
+    appId: requiredStringSchema,
+  }),
+  functionsOrigin: z
+    .url({ protocol: /^https$/, error: 'Expected an https URL' })
+    .transform((url) => url.replace(/\/+$/, '')),
+  google: z.object({ webClientId: clientIdSchema, iosClientId: clientIdSchema }),
+});
+
+export type NativeConfig = z.infer<typeof configSchema>;
+
+/** Validates the contents of config.json. The thrown error lists every invalid setting. */
+export function parseConfig(rawConfig: unknown): NativeConfig {
+  const result = configSchema.safeParse(rawConfig);
+  if (result.success) return result.data;
+  throw new Error(
+    `Invalid apps/mobile/config.json (see docs/building.md):\n${z.prettifyError(result.error)}`,
+  );
+}

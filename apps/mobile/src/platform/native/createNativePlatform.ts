@@ -1,0 +1,31 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import BootSplash from 'react-native-bootsplash';
+import type { Platform } from '../types';
+import { camera } from './camera';
+import type { NativeConfig } from './config';
+import { getDeviceLocale } from './deviceLocale';
+import { fileStore } from './fileStore';
+import { createGoogleSignIn } from './googleSignIn';
+import { imageResizer } from './imageResizer';
+import { createNetworkMonitor } from './networkMonitor';
+import { photoPicker } from './photoPicker';
+
+const DATABASE_NAME = 'shelfwyrm';
+
+/** Creates the adapters that need no configuration. */
+export function createDeviceAdapters(): Omit<Platform, 'googleSignIn'> {
+  return {
+    storage: createAsyncStorage(DATABASE_NAME),
+    network: createNetworkMonitor(),
+    camera,
+    photoPicker,
+    imageResizer,
+    files: fileStore,
+    locale: getDeviceLocale(),
+    hideSplashScreen: () => BootSplash.hide({ fade: true }),
+  };
+}
+
+export function createNativePlatform(config: Pick<NativeConfig, 'google'>): Platform {
+  return { ...createDeviceAdapters(), googleSignIn: createGoogleSignIn(config.google) };
+}
