@@ -1,14 +1,14 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { PALETTES, LOGO } from '@shelfwyrm/tokens';
 import { execa } from 'execa';
 import sharp from 'sharp';
-import { LOGO } from '../../packages/tokens/src/logo';
 import { MOBILE_DIRECTORY } from '../native/mobileProject';
 import { runCommand } from './runCommand';
 
-const FOREGROUND_COLOR = '#E8B44A';
-const BACKGROUND_COLOR = '#0B0C10';
+const FOREGROUND_COLOR = PALETTES.dark.accent;
+const BACKGROUND_COLOR = PALETTES.dark.background;
 /** Android crops a splash logo that is wider than 134 dp. */
 const SPLASH_LOGO_WIDTH_DP = 128;
 const ANDROID_DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
