@@ -1,0 +1,37 @@
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@?expo',
+  '@?firebase',
+  '@bam.tech',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'reanimated-color-picker',
+  'uuid',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    rootDir: __dirname,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    roots: ['<rootDir>/src', '<rootDir>/test/native'],
+    testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['<rootDir>/test/native/support/mockNativeModules.js'],
+    clearMocks: true,
+    transform: {
+      '\\.(m?js|tsx?)$': [
+        'babel-jest',
+        {
+          configFile: require.resolve('./babel.config.js'),
+          caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
+        },
+      ],
+    },
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 300_000 };

@@ -1,0 +1,8 @@
+export const TEST_CONFIG = {
+  firebase: { apiKey: 'test-api-key', projectId: 'demo-shelfwyrm', appId: '1:1:web:1' },
+  functionsOrigin: 'https://functions.invalid',
+  google: {
+    webClientId: 'web.apps.googleusercontent.com',
+    iosClientId: 'ios.apps.googleusercontent.com',
+  },
+};

@@ -1,0 +1,15 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { createGoogleIdToken, TEST_ACCOUNTS_BY_ID } from '../../../../dev/accounts';
+import { testGoogleSignIn } from '../../../../dev/native/testLogin';
+import { TestLoginChooser } from '../../../../dev/native/TestLoginChooser';
+
+it.each([
+  [/US seller/, createGoogleIdToken(TEST_ACCOUNTS_BY_ID.seller)],
+  [/Cancel/, null],
+])('resolves getIdToken and closes the chooser when %s is pressed', async (name, expectedToken) => {
+  const idToken = testGoogleSignIn.getIdToken();
+  render(<TestLoginChooser />);
+  await userEvent.press(screen.getByRole('button', { name }));
+  expect(await idToken).toBe(expectedToken);
+  expect(screen.queryByRole('button')).toBeNull();
+});
