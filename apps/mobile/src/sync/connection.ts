@@ -1,4 +1,4 @@
-import { AppError } from '@shelfwyrm/types';
+import { AppError, getErrorCode } from '@shelfwyrm/types';
 import type { SyncDocument } from './collections';
 import { pullChanges, storePulledDocuments } from './pull';
 import { pushPendingMutations } from './push';
@@ -30,21 +30,34 @@ export function openConnection<Document extends SyncDocument>(
     rejectedDocuments: new Set(),
   };
   let unsubscribe: (() => void) | undefined;
+  let hasReportedStorageFailure = false;
 
-  const pushTask = createRetryingTask(
-    () => pushPendingMutations(context).finally(table.publishSnapshot),
-    signal,
-  );
+  const pushTask = createRetryingTask(() => publishOutcome(pushPendingMutations(context)), signal);
 
   const pullTask = createRetryingTask(async () => {
     stopListening();
-    const startedAt = await pullChanges(context).finally(table.publishSnapshot);
+    const startedAt = await publishOutcome(pullChanges(context));
     assertNotAborted(signal);
     unsubscribe = remoteCollection.subscribe(startedAt - LISTENER_OVERLAP_MS, {
       onDocuments: (documents) => void handleDocuments(documents).catch(handleListenerError),
       onError: handleListenerError,
     });
   }, signal);
+
+  async function publishOutcome<Result>(operation: Promise<Result>): Promise<Result> {
+    try {
+      return await operation;
+    } catch (error) {
+      const code = getErrorCode(error);
+      if (code === 'storage_write_failed' && !hasReportedStorageFailure) {
+        hasReportedStorageFailure = true;
+        collection.reportProblem({ id: code, name: '', code });
+      }
+      throw error;
+    } finally {
+      table.publishSnapshot();
+    }
+  }
 
   function stopListening(): void {
     unsubscribe?.();
@@ -58,8 +71,7 @@ export function openConnection<Document extends SyncDocument>(
 
   async function handleDocuments(documents: unknown[]): Promise<void> {
     const hadRejectedDocuments = context.rejectedDocuments.size > 0;
-    await storePulledDocuments(context, documents);
-    table.publishSnapshot();
+    await publishOutcome(storePulledDocuments(context, documents));
     if (hadRejectedDocuments) pushTask.requestRun();
   }
 

@@ -108,7 +108,8 @@ export function createInventoryEngine({
         photos.start(),
       ]);
       if (results.some((result) => result.hasCorruptRows)) reportProblem(CORRUPT_ROW_PROBLEM);
-    } catch {
+    } catch (error) {
+      console.warn(`Inventory load failed: userId=${userId}`, error);
       store.setState({ loadStatus: 'failed' });
       return;
     }

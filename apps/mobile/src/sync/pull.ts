@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@shelfwyrm/logic';
 import { z } from 'zod';
 import type { SyncDocument } from './collections';
 import type { RemotePage } from './remote';
@@ -5,7 +6,7 @@ import { assertNotAborted } from './retryingTask';
 import { isSameDocument, type Row } from './rows';
 import type { ConnectionContext } from './syncContext';
 
-const PULL_OVERLAP_MS = 5 * 60_000;
+const PULL_OVERLAP_MS = 5 * MINUTE_MS;
 
 const documentLabelSchema = z.object({ id: z.string().catch(''), name: z.string().catch('') });
 

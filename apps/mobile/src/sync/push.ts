@@ -9,7 +9,7 @@ const DOCUMENTS_PER_TRANSACTION = 200;
 /** At three bytes per character, a transaction stays under Firestore's 10 MiB request limit. */
 const MAX_TRANSACTION_LENGTH = 1_000_000;
 
-/** A pending row, and the version that the server is known to hold instead of it or because of it. */
+/** A pending row and the version that the server holds after the push. */
 interface ResolvedRow<Document extends SyncDocument> {
   row: Row<Document>;
   serverDocument: Document;
@@ -88,6 +88,11 @@ async function resolveConflicts<Document extends SyncDocument>(
           return row;
         }
         if (rebased.problemCode) context.reportProblem({ id, name, code: rebased.problemCode });
+        // The content of a refused delete may be stale, so it must not replace the server's copy.
+        if (rebased.problemCode && row.pending?.isDeleteOnly) {
+          supersededRows.push({ row, serverDocument });
+          return row;
+        }
         return { ...row, document: rebased.document };
       }),
   );

@@ -7,6 +7,8 @@ const pendingMutationSchema = z.object({
   timing: z.object({ deviceTime: z.int(), baseEditedAt: instantSchema }).nullable(),
   /** Photos to release once the server holds a version that does not reference them. */
   droppedPhotoKeys: z.array(z.string()),
+  /** True for a tombstone that holds no unsynced edit. */
+  isDeleteOnly: z.boolean(),
 });
 
 /** A document as the device stores it. Rows are immutable, so identity detects a later edit. */
@@ -50,6 +52,7 @@ export function createPendingRow<Document extends SyncMetadata>(
     pending: {
       timing: { deviceTime, baseEditedAt },
       droppedPhotoKeys: previousPhotoKeys.filter((key) => !photoKeys.includes(key)),
+      isDeleteOnly: document.deletedAt !== null && !previousRow?.pending,
     },
   };
 }

@@ -1,0 +1,162 @@
+import { HOUR_MS } from '@shelfwyrm/logic';
+import { describe, expect, it, vi } from 'vitest';
+import { createFakeServer } from './support/fakeServer';
+import { saveAndFlush, startDevice } from './support/startDevice';
+import { createDraft, createDrafts } from './support/testDevice';
+
+const PHOTO_KEYS = ['users/user-1/items/item-1/a', 'users/user-1/items/item-1/b'];
+
+/** Starts two devices that both hold one synced item. */
+async function startDevicePair() {
+  const server = createFakeServer();
+  const device = await startDevice(server);
+  const draft = createDraft({ quantity: 20, photoKeys: PHOTO_KEYS });
+  await saveAndFlush(device, [draft]);
+  server.advanceTime(HOUR_MS);
+  return { server, device, otherDevice: await startDevice(server), id: draft.id };
+}
+
+/** Runs `callback` after the server handles the next write and before the device gets the response. */
+function interceptNextResponse(server, callback) {
+  const { writeDocuments } = server.items;
+  vi.spyOn(server.items, 'writeDocuments').mockImplementationOnce(async (documents) => {
+    const outcome = await writeDocuments(documents);
+    await callback();
+    return outcome;
+  });
+}
+
+describe('push', () => {
+  it('uses transactions of up to 200 documents', async () => {
+    const server = createFakeServer();
+    await saveAndFlush(await startDevice(server), createDrafts(450));
+    expect(server.items.metrics.transactionSizes).toEqual([200, 200, 50]);
+  });
+
+  it('isolates a rejected item, keeps its content, and syncs it once allowed', async () => {
+    const server = createFakeServer();
+    const device = await startDevice(server);
+    const drafts = createDrafts(300);
+    const { id, name } = drafts[77];
+    server.deniedIds.add(id);
+    await expect(saveAndFlush(device, drafts)).rejects.toMatchObject({ code: 'sync_rejected' });
+    expect(server.items.documents.size).toBe(299);
+    expect(server.items.metrics.transactionSizes.length).toBeLessThan(25);
+    expect(device.getItem(id).name).toBe(name);
+    expect(device.getState()).toMatchObject({
+      pendingMutationCount: 1,
+      problems: [{ id, name, code: 'sync_rejected' }],
+    });
+
+    server.deniedIds.clear();
+    await device.inventory.flush();
+    expect(device.getState()).toMatchObject({ pendingMutationCount: 0, problems: [] });
+  });
+
+  it('pushes an edit made while the previous one was in flight', async () => {
+    const { server, device, id } = await startDevicePair();
+    interceptNextResponse(server, () => device.editItem(id, { notes: 'Second' }));
+    await device.editItem(id, { notes: 'First' });
+    await device.inventory.flush();
+    expect(server.items.documents.get(id).notes).toBe('Second');
+  });
+
+  it('adopts a later write that was pulled before the response to its own', async () => {
+    const { server, device, otherDevice, id } = await startDevicePair();
+    interceptNextResponse(server, async () => {
+      server.advanceTime(1_000);
+      await saveAndFlush(otherDevice, [createDraft({ id, notes: 'Later' }), createDraft()]);
+      await device.waitForState((state) => state.items.size === 2);
+    });
+    await device.editItem(id, { notes: 'Earlier' });
+    await device.inventory.flush();
+    expect(device.getItem(id).notes).toBe('Later');
+  });
+
+  it('keeps the editedAt of the first attempt after a restart and a clock change', async () => {
+    const { server, device, id } = await startDevicePair();
+    const expectedEditedAt = server.getTime();
+    interceptNextResponse(server, () => device.network.setOnline(false));
+    await device.editItem(id, { notes: 'Edited' });
+    await expect.poll(device.network.isOnline).toBe(false);
+    server.advanceTime(HOUR_MS);
+    device.clockSkewMs = -HOUR_MS;
+    await device.restart();
+    await device.reconnect();
+    expect(server.items.documents.get(id).editedAt).toBe(expectedEditedAt);
+  });
+
+  it('caps editedAt at server time when the clock is set back after an edit', async () => {
+    const { server, device, id } = await startDevicePair();
+    device.network.setOnline(false);
+    device.clockSkewMs = HOUR_MS;
+    await device.editItem(id, { notes: 'Edited' });
+    device.clockSkewMs = 0;
+    await device.reconnect();
+    expect(server.items.documents.get(id)).toMatchObject({
+      notes: 'Edited',
+      editedAt: server.getTime(),
+    });
+  });
+
+  it('completes a delete when the listing ends between the denial and the read', async () => {
+    const { server, device, id } = await startDevicePair();
+    device.network.setOnline(false);
+    await device.inventory.deleteItems([id]);
+    server.items.updateDocument(id, { listedIn: 'listing-1' });
+    interceptNextResponse(server, () => server.items.updateDocument(id, { listedIn: null }));
+    device.network.setOnline(true);
+    await expect.poll(() => server.items.documents.get(id).deletedAt).not.toBeNull();
+    expect(device.getState().problems).toEqual([]);
+  });
+
+  it('retries a failed push without another trigger', async () => {
+    const { server, device, id } = await startDevicePair();
+    vi.spyOn(server.items, 'writeDocuments').mockRejectedValueOnce(new Error('Unavailable'));
+    await device.editItem(id, { notes: 'Edited' });
+    await expect.poll(() => server.items.documents.get(id).notes).toBe('Edited');
+  });
+});
+
+describe('photo release', () => {
+  it('releases dropped keys after the server accepts the edit or delete', async () => {
+    const { device, id } = await startDevicePair();
+    device.network.setOnline(false);
+    await device.editItem(id, { photoKeys: [] });
+    await device.editItem(id, { photoKeys: [PHOTO_KEYS[1]] });
+    await device.restart();
+    expect(device.releasedPhotoKeys).toEqual([]);
+    await device.reconnect();
+    expect(device.releasedPhotoKeys).toEqual([PHOTO_KEYS[0]]);
+    await device.inventory.deleteItems([id]);
+    await device.inventory.flush();
+    expect(device.releasedPhotoKeys).toEqual(PHOTO_KEYS);
+  });
+
+  it('releases nothing when a delete loses to a later write', async () => {
+    const { server, device, otherDevice, id } = await startDevicePair();
+    device.network.setOnline(false);
+    await device.inventory.deleteItems([id]);
+    server.advanceTime(1_000);
+    await saveAndFlush(otherDevice, [{ ...otherDevice.getItem(id), notes: 'Later' }]);
+    await device.reconnect();
+    expect(device.getItem(id)).toMatchObject({ notes: 'Later', photoKeys: PHOTO_KEYS });
+    expect(device.releasedPhotoKeys).toEqual([]);
+  });
+
+  it("restores the server's copy and releases nothing when a delete is refused", async () => {
+    const { server, device, otherDevice, id } = await startDevicePair();
+    device.network.setOnline(false);
+    const photoKeys = [...PHOTO_KEYS, 'users/user-1/items/item-1/c'];
+    await saveAndFlush(otherDevice, [{ ...otherDevice.getItem(id), photoKeys }]);
+    server.items.updateDocument(id, { listedIn: 'listing-1' });
+    server.advanceTime(1_000);
+    await device.inventory.deleteItems([id]);
+    await device.reconnect();
+    expect(device.getItem(id)).toMatchObject({ listedIn: 'listing-1', photoKeys });
+    expect(device.releasedPhotoKeys).toEqual([]);
+    expect(device.getState().problems).toMatchObject([{ id, code: 'item_listed' }]);
+    device.inventory.dismissProblem(id);
+    expect(device.getState().problems).toEqual([]);
+  });
+});
