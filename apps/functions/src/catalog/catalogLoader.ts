@@ -1,0 +1,39 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { memoizeLoader } from '../vision/memoizeLoader';
+import { type Catalog, createCatalog } from './catalog';
+import type { CatalogEntry } from './catalogEntry';
+import { CATALOG_FILE_NAMES, type CatalogFileName } from './catalogRowSchemas';
+import { parseCatalogFile } from './parseCatalogFile';
+
+export type { Catalog };
+
+async function readEntries(directory: string, fileName: CatalogFileName): Promise<CatalogEntry[]> {
+  const filePath = path.join(directory, fileName);
+  if (!existsSync(filePath)) return [];
+  const { entries, rejectedRows } = parseCatalogFile(fileName, await readFile(filePath, 'utf8'));
+  const [rejectedRow] = rejectedRows;
+  if (rejectedRow) {
+    throw new Error(
+      `Invalid catalog row at ${filePath}:${rejectedRow.lineNumber}: ${rejectedRow.reason}`,
+    );
+  }
+  return entries;
+}
+
+/** Loads `starter/` and, if present, `imported/` under `catalogDirectory` on the first call. */
+export function createCatalogLoader(catalogDirectory: string): () => Promise<Catalog> {
+  return memoizeLoader(async () => {
+    const starterDirectory = path.join(catalogDirectory, 'starter');
+    if (!existsSync(starterDirectory)) {
+      throw new Error(`Starter catalog not found: starterDirectory=${starterDirectory}`);
+    }
+    const entryLists = await Promise.all(
+      [starterDirectory, path.join(catalogDirectory, 'imported')].flatMap((directory) =>
+        CATALOG_FILE_NAMES.map((fileName) => readEntries(directory, fileName)),
+      ),
+    );
+    return createCatalog(entryLists.flat());
+  });
+}

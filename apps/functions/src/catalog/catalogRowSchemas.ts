@@ -1,0 +1,87 @@
+import { findPaintBrand, findPaintLine } from '@shelfwyrm/logic';
+import { colorHexSchema, LIMITS } from '@shelfwyrm/types';
+import { z } from 'zod';
+import { createCatalogEntry, formatCapacity } from './catalogEntry';
+
+const textCell = z.string().trim().max(LIMITS.nameLength);
+const requiredCell = textCell.min(1);
+const optionalCell = textCell.optional().transform((text) => text || null);
+const numberCell = z.coerce.number().nonnegative().default(0);
+const barcodesCell = z
+  .string()
+  .regex(/^[\dX -]*$/, 'Expected barcodes separated by spaces')
+  .default('')
+  .transform((text) => text.replaceAll('-', '').split(' ').filter(Boolean));
+
+const paintRowSchema = z
+  .object({
+    brand: requiredCell,
+    line: optionalCell,
+    name: requiredCell,
+    code: optionalCell,
+    colorHex: z.literal('').or(colorHexSchema).optional(),
+    capacityMl: numberCell,
+    barcodes: barcodesCell,
+    calculatedBarcodes: barcodesCell,
+    isDiscontinued: z.enum(['', '0', '1']).optional(),
+  })
+  .transform((row) => {
+    const brand = findPaintBrand(row.brand);
+    const line = brand && findPaintLine(brand, row.line ?? '');
+    return createCatalogEntry(
+      {
+        category: 'paint',
+        name: row.name,
+        brand: brand?.name ?? row.brand,
+        line: line?.name ?? row.line,
+        colorName: row.name,
+        colorHex: row.colorHex || null,
+        capacity: row.capacityMl > 0 ? formatCapacity(row.capacityMl) : null,
+        productCode: row.code,
+      },
+      {
+        barcodes: row.barcodes,
+        calculatedBarcodes: row.calculatedBarcodes,
+        isDiscontinued: row.isDiscontinued === '1',
+      },
+    );
+  });
+
+const boardGameRowSchema = z
+  .object({ name: requiredCell, publisher: optionalCell, popularity: numberCell })
+  .transform(({ popularity, ...fields }) =>
+    createCatalogEntry({ category: 'board_game', ...fields }, { popularity }),
+  );
+
+const bookRowSchema = z
+  .object({
+    title: requiredCell,
+    system: optionalCell,
+    publisher: optionalCell,
+    edition: optionalCell,
+    isbn: barcodesCell,
+  })
+  .transform(({ title, isbn, ...fields }) =>
+    createCatalogEntry({ category: 'book', name: title, ...fields }, { barcodes: isbn }),
+  );
+
+const miniatureRowSchema = z
+  .object({
+    name: requiredCell,
+    system: optionalCell,
+    faction: optionalCell,
+    manufacturer: optionalCell,
+    barcodes: barcodesCell,
+  })
+  .transform(({ manufacturer, barcodes, ...fields }) =>
+    createCatalogEntry({ category: 'miniature', brand: manufacturer, ...fields }, { barcodes }),
+  );
+
+export const CATALOG_ROW_SCHEMAS = {
+  'paints.csv': paintRowSchema,
+  'board-games.csv': boardGameRowSchema,
+  'books.csv': bookRowSchema,
+  'miniatures.csv': miniatureRowSchema,
+};
+export type CatalogFileName = keyof typeof CATALOG_ROW_SCHEMAS;
+export const CATALOG_FILE_NAMES = Object.keys(CATALOG_ROW_SCHEMAS) as CatalogFileName[];

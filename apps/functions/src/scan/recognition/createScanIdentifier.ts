@@ -1,0 +1,70 @@
+import { CONFIDENCE_THRESHOLD, type Identification } from '@shelfwyrm/types';
+import type { Catalog } from '../../catalog/catalog';
+import type { ScanIdentifier } from '../../dependencies';
+import { type Bitmap, decodeBitmap } from '../../vision/bitmap';
+import { readBarcodes } from '../../vision/readBarcodes';
+import { readTextLines } from '../../vision/readTextLines';
+import { identifyPaint } from './identifyPaint';
+import { identifyTitle } from './identifyTitle';
+import { matchBarcode } from './matchBarcode';
+import {
+  CONFIDENCE,
+  createResult,
+  type Hypothesis,
+  listAlternatives,
+  mergeResults,
+} from './scanResults';
+
+const ISBN_PATTERN = /^97[89]\d{10}$/;
+
+function isCertain(hypothesis: Hypothesis | undefined): boolean {
+  const { name = 0, brand = 1, line = 1 } = hypothesis?.result.confidence ?? {};
+  return Math.min(name, brand, line) >= CONFIDENCE_THRESHOLD;
+}
+
+async function identifyByText(
+  catalog: Catalog,
+  bitmap: Bitmap,
+  signal: AbortSignal,
+): Promise<Hypothesis | undefined> {
+  const lines = await readTextLines(bitmap, signal);
+  return identifyPaint(catalog, lines, bitmap) ?? identifyTitle(catalog, lines);
+}
+
+async function identifyBitmap(
+  catalog: Catalog,
+  bitmap: Bitmap,
+  signal: AbortSignal,
+): Promise<Hypothesis | undefined> {
+  const barcodes = await readBarcodes(bitmap);
+  const barcodeHypothesis = matchBarcode(catalog, barcodes);
+  if (isCertain(barcodeHypothesis)) return barcodeHypothesis;
+
+  const textHypothesis = await identifyByText(catalog, bitmap, signal);
+  if (barcodeHypothesis && !isCertain(textHypothesis)) return barcodeHypothesis;
+  const [barcode] = barcodes;
+  if (!barcode) return textHypothesis;
+  const category = ISBN_PATTERN.test(barcode) ? 'book' : undefined;
+  return {
+    result: mergeResults(
+      textHypothesis?.result,
+      createResult({ barcode, category }, CONFIDENCE.certain),
+    ),
+    candidates: textHypothesis?.candidates ?? [],
+  };
+}
+
+/** Identifies products in process: by barcode, then by the text of the label or cover. */
+export function createScanIdentifier(loadCatalog: () => Promise<Catalog>): ScanIdentifier {
+  return {
+    identifyImage: async (image, { signal }): Promise<Identification> => {
+      signal.throwIfAborted();
+      const bitmap = await decodeBitmap(image);
+      const hypothesis = await identifyBitmap(await loadCatalog(), bitmap, signal);
+      return {
+        result: hypothesis?.result ?? null,
+        alternatives: hypothesis && !isCertain(hypothesis) ? listAlternatives(hypothesis) : [],
+      };
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import { createNameKey } from '@shelfwyrm/logic';
+import type { Catalog } from '../../catalog/catalog';
+import type { CatalogEntry } from '../../catalog/catalogEntry';
+import type { TextLine } from '../../vision/readTextLines';
+import { listPhrases, matchPhrase, type PhraseMatch } from './phrases';
+import { CONFIDENCE, createResult, type Hypothesis, mergeResults } from './scanResults';
+import { getMaxHeight, listTextBlocks } from './textBlocks';
+
+const CANDIDATE_LIMIT = 80;
+const MIN_CANDIDATE_SIMILARITY = 0.5;
+const MIN_ACCEPTED_SIMILARITY = 0.7;
+/** Share of the most prominent text's length that a match must be worth. */
+const MIN_TITLE_COVERAGE = 0.7;
+/** Almost any word is the title of some game, so a short title counts only for a well-known one. */
+const DISTINCTIVE_TITLE_SCORE = 12;
+const WELL_KNOWN_POPULARITY = 3_000;
+
+interface TitleCandidate extends PhraseMatch {
+  entry: CatalogEntry;
+  /** `score`, reduced for text that is smaller than the most prominent text. */
+  weight: number;
+}
+
+function rankTitles(catalog: Catalog, lines: TextLine[], titleHeight: number): TitleCandidate[] {
+  const phrases = listPhrases(lines);
+  return catalog
+    .findByName(
+      phrases.map((phrase) => phrase.key),
+      { limit: CANDIDATE_LIMIT, filter: (entry) => entry.fields.category !== 'paint' },
+    )
+    .flatMap((entry) => {
+      const match = matchPhrase(entry.fields.name, phrases);
+      if (!match || match.similarity < MIN_CANDIDATE_SIMILARITY) return [];
+      const relativeHeight = Math.min(1, getMaxHeight(match.phrase.lines) / titleHeight);
+      return { ...match, entry, weight: match.score * relativeHeight };
+    })
+    .sort(
+      (first, second) =>
+        second.weight - first.weight || second.entry.popularity - first.entry.popularity,
+    );
+}
+
+/** Reads `lines` as a box or a cover: a catalog title in large type, or else the largest text. */
+export function identifyTitle(catalog: Catalog, lines: TextLine[]): Hypothesis | undefined {
+  const [titleBlock] = listTextBlocks(lines);
+  if (!titleBlock) return undefined;
+  const rankedTitles = rankTitles(catalog, lines, getMaxHeight(titleBlock.lines));
+  const candidates = rankedTitles.map(({ entry }) => entry);
+  const titleLength = createNameKey(titleBlock.text).length;
+  const match = rankedTitles.find(
+    ({ similarity, weight }) =>
+      similarity >= MIN_ACCEPTED_SIMILARITY && weight >= MIN_TITLE_COVERAGE * titleLength,
+  );
+  if (!match) {
+    return {
+      result: createResult(
+        { name: titleBlock.text },
+        CONFIDENCE.uncertain * titleBlock.confidence ** 4,
+      ),
+      candidates,
+    };
+  }
+
+  const { fields, popularity } = match.entry;
+  const isIdentified =
+    match.similarity >= 0.9 &&
+    match.weight >= 0.9 * titleLength &&
+    (match.score >= DISTINCTIVE_TITLE_SCORE || popularity >= WELL_KNOWN_POPULARITY);
+  const nameConfidence = isIdentified ? CONFIDENCE.likely : CONFIDENCE.uncertain;
+  const hasHomonym = rankedTitles.some(
+    ({ entry, weight }) => weight === match.weight && entry !== match.entry,
+  );
+  const result = mergeResults(
+    createResult(fields, hasHomonym ? CONFIDENCE.uncertain : nameConfidence),
+    createResult({ name: fields.name }, nameConfidence),
+  );
+  return { result, candidates };
+}

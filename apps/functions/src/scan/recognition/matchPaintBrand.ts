@@ -1,0 +1,119 @@
+import {
+  listSpellings,
+  PAINT_BRANDS,
+  type PaintBrand,
+  type PaintLine,
+  tokenizeText,
+} from '@shelfwyrm/logic';
+import type { TextLine } from '../../vision/readTextLines';
+import { listPhrases, matchPhrase, type Phrase, type PhraseMatch } from './phrases';
+import { CONFIDENCE } from './scanResults';
+import { getMaxHeight } from './textBlocks';
+
+const MAX_TERM_WORD_COUNT = 3;
+/** A line with more words is a sentence, where a brand's name can be an ordinary word. */
+const MAX_SPLIT_WORD_COUNT = 7;
+const CLEAR_SIMILARITY = 0.72;
+const PARTIAL_SIMILARITY = 0.42;
+/** A shorter match can occur by chance in unrelated text. */
+const DISTINCTIVE_SCORE = 5;
+const MIN_PARTIAL_SCORE = 3;
+
+export interface BrandMatch {
+  brand: PaintBrand;
+  confidence: number;
+  line: PaintLine | undefined;
+  /** The text that names the brand or one of its lines. */
+  terms: string[];
+}
+
+/** Lists the phrases of `lines` and the runs of words within each line. */
+export function listTermPhrases(lines: TextLine[]): Phrase[] {
+  const wordRuns = lines.flatMap((line) => {
+    const words = tokenizeText(line.text);
+    if (words.length < 2 || words.length > MAX_SPLIT_WORD_COUNT) return [];
+    return words.flatMap((_, start) =>
+      words.slice(start, start + MAX_TERM_WORD_COUNT).map((_, offset) => ({
+        lines: [line],
+        key: words.slice(start, start + offset + 1).join(''),
+      })),
+    );
+  });
+  return [...listPhrases(lines), ...wordRuns];
+}
+
+function matchTerms(
+  terms: string[],
+  phrases: Phrase[],
+  minSimilarity: number,
+): PhraseMatch | undefined {
+  return terms
+    .flatMap((term) => matchPhrase(term, phrases) ?? [])
+    .filter(
+      ({ score, similarity }) =>
+        similarity === 1 || (similarity >= minSimilarity && score >= MIN_PARTIAL_SCORE),
+    )
+    .sort((first, second) => weighMatch(second) - weighMatch(first))[0];
+}
+
+function weighMatch(match: PhraseMatch | undefined): number {
+  return match ? match.score * match.similarity ** 2 : 0;
+}
+
+function isDistinctive(match: PhraseMatch | undefined): boolean {
+  return (
+    match !== undefined && match.similarity >= CLEAR_SIMILARITY && match.score >= DISTINCTIVE_SCORE
+  );
+}
+
+export function hasTerm(term: string, phrases: Phrase[]): boolean {
+  return matchTerms([term], phrases, CLEAR_SIMILARITY) !== undefined;
+}
+
+/** Returns the lines of `brand` on the label: the most specific first, then the largest. */
+function matchLines(brand: PaintBrand, phrases: Phrase[]): PaintLine[] {
+  const matches = brand.lines.flatMap((line) => {
+    const baseLine = brand.lines.find(({ name }) => line.name.startsWith(`${name} `));
+    // "Warpaints" alone must not pass as a truncated "Warpaints Air".
+    const minSimilarity =
+      baseLine && !hasTerm(line.name.slice(baseLine.name.length), phrases) ? 0.85 : 0.6;
+    const match = matchTerms(listSpellings(line), phrases, minSimilarity);
+    if (!match) return [];
+    return {
+      line,
+      isSpecific: baseLine !== undefined,
+      weight: weighMatch(match) * getMaxHeight(match.phrase.lines),
+    };
+  });
+  return matches
+    .sort(
+      (first, second) =>
+        Number(second.isSpecific) - Number(first.isSpecific) || second.weight - first.weight,
+    )
+    .map(({ line }) => line);
+}
+
+/** Finds the paint brand whose name, trademarks and code format best fit `phrases`. */
+export function matchPaintBrand(phrases: Phrase[], labelText: string): BrandMatch | undefined {
+  const [bestMatch] = PAINT_BRANDS.map((brand) => {
+    const nameMatch = matchTerms(listSpellings(brand), phrases, PARTIAL_SIMILARITY);
+    const trademarkMatch = matchTerms([...(brand.trademarks ?? [])], phrases, CLEAR_SIMILARITY);
+    const hasCode = nameMatch !== undefined && (brand.codePattern?.test(labelText) ?? false);
+    return {
+      brand,
+      weight:
+        2 * weighMatch(nameMatch) + weighMatch(trademarkMatch) + (hasCode ? DISTINCTIVE_SCORE : 0),
+      isClear: isDistinctive(nameMatch) || isDistinctive(trademarkMatch) || hasCode,
+    };
+  }).sort((first, second) => second.weight - first.weight);
+  if (!bestMatch || bestMatch.weight === 0) return undefined;
+
+  const { brand, isClear } = bestMatch;
+  const lines = matchLines(brand, phrases);
+  return {
+    brand,
+    confidence: isClear ? CONFIDENCE.strong : CONFIDENCE.guess,
+    line: brand.lines.length === 1 ? brand.lines[0] : lines[0],
+    terms: [...[brand, ...lines.slice(0, 1)].flatMap(listSpellings), ...(brand.trademarks ?? [])],
+  };
+}

@@ -1,0 +1,71 @@
+import { createNameKey } from '@shelfwyrm/logic';
+import { type TextBox, toBoxPoint } from '../../vision/ocr/textBox';
+import type { TextLine } from '../../vision/readTextLines';
+import { alignText, LINE_SEPARATOR } from './alignText';
+
+const MAX_PHRASE_LINE_COUNT = 4;
+const MAX_PHRASE_COUNT = 400;
+
+/** One line, or several adjacent lines in reading order. */
+export interface Phrase {
+  lines: TextLine[];
+  key: string;
+}
+
+export interface PhraseMatch {
+  phrase: Phrase;
+  /** See `alignText`. */
+  score: number;
+  /** `score` per character of the name; 1 for an exact reading. */
+  similarity: number;
+}
+
+/** Whether `next` continues `box` on the same row or on the row below. */
+export function isContinuation(box: TextBox, next: TextBox, minHeightRatio: number): boolean {
+  const heightRatio = Math.min(box.height, next.height) / Math.max(box.height, next.height);
+  if (heightRatio < minHeightRatio || Math.cos(box.angle - next.angle) < 0.85) return false;
+  const { x, y } = toBoxPoint(box, next.center);
+  const meanHeight = (box.height + next.height) / 2;
+  const horizontalGap = Math.abs(x) - (box.width + next.width) / 2;
+  if (Math.abs(y) < 0.4 * meanHeight) return x > 0 && Math.abs(horizontalGap) < meanHeight;
+  return y > 0 && y < 1.8 * meanHeight && horizontalGap < 0;
+}
+
+/** Lists every run of adjacent `lines`, shortest first. */
+export function listPhrases(lines: TextLine[]): Phrase[] {
+  const keyedLines = lines
+    .map((line) => ({ line, key: createNameKey(line.text) }))
+    .filter(({ key }) => key !== '');
+  const phrases: Phrase[] = keyedLines.map(({ line, key }) => ({ lines: [line], key }));
+  const seenKeys = new Set<string>();
+  for (const phrase of phrases) {
+    const lastLine = phrase.lines.at(-1);
+    if (
+      !lastLine ||
+      phrase.lines.length === MAX_PHRASE_LINE_COUNT ||
+      phrases.length >= MAX_PHRASE_COUNT
+    )
+      break;
+    for (const next of keyedLines) {
+      const key = phrase.key + LINE_SEPARATOR + next.key;
+      if (!seenKeys.has(key) && isContinuation(lastLine.box, next.line.box, 0.3)) {
+        seenKeys.add(key);
+        phrases.push({ lines: [...phrase.lines, next.line], key });
+      }
+    }
+  }
+  return phrases;
+}
+
+/** Returns the phrase that reads most like `name`, if any has a positive score. */
+export function matchPhrase(name: string, phrases: Phrase[]): PhraseMatch | undefined {
+  const nameKey = createNameKey(name);
+  let bestMatch: PhraseMatch | undefined;
+  for (const phrase of phrases) {
+    const bestScore = bestMatch?.score ?? 0;
+    if (phrase.key.length <= bestScore || phrase.key.length > 2 * nameKey.length) continue;
+    const score = alignText(nameKey, phrase.key);
+    if (score > bestScore) bestMatch = { phrase, score, similarity: score / nameKey.length };
+  }
+  return bestMatch;
+}

@@ -1,0 +1,53 @@
+import type { Sharp } from 'sharp';
+import { openImage } from './openImage';
+
+export const CHANNEL_COUNT = 4;
+const MAX_DECODED_SIDE = 1600;
+
+/** Opaque 8-bit sRGB pixels in row-major RGBA order. */
+export interface Bitmap {
+  data: Uint8ClampedArray;
+  width: number;
+  height: number;
+}
+
+export interface Rectangle {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+async function renderBitmap(image: Sharp): Promise<Bitmap> {
+  const { data, info } = await image.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return {
+    data: new Uint8ClampedArray(data.buffer, data.byteOffset, data.length),
+    width: info.width,
+    height: info.height,
+  };
+}
+
+/** Decodes a photo upright, with transparency on white. Rejects as `openImage` does. */
+export async function decodeBitmap(bytes: Buffer): Promise<Bitmap> {
+  const image = await openImage(bytes);
+  return renderBitmap(
+    image
+      .resize(MAX_DECODED_SIDE, MAX_DECODED_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .toColourspace('srgb'),
+  );
+}
+
+/** Stretches the `source` rectangle of `bitmap` to `width` × `height`. */
+export async function resizeBitmap(
+  bitmap: Bitmap,
+  source: Rectangle,
+  width: number,
+  height: number,
+): Promise<Bitmap> {
+  const { default: sharp } = await import('sharp');
+  const raw = { width: bitmap.width, height: bitmap.height, channels: CHANNEL_COUNT } as const;
+  return renderBitmap(
+    sharp(bitmap.data, { raw }).extract(source).resize(width, height, { fit: 'fill' }),
+  );
+}

@@ -1,0 +1,81 @@
+import { type Bitmap, CHANNEL_COUNT, type Rectangle, resizeBitmap } from '../bitmap';
+import { fitTextBox } from './fitTextBox';
+import type { OcrModels, PlanarImage } from './ocrModels';
+import type { TextBox } from './textBox';
+
+const MODEL_STRIDE = 32;
+const PLANE_STATISTICS = [
+  { mean: 0.485, deviation: 0.229 },
+  { mean: 0.456, deviation: 0.224 },
+  { mean: 0.406, deviation: 0.225 },
+];
+const MIN_PIXEL_PROBABILITY = 0.3;
+const MIN_REGION_PROBABILITY = 0.55;
+const MIN_REGION_PIXEL_COUNT = 14;
+
+function toPlanarImage({ data: pixels, width, height }: Bitmap): PlanarImage {
+  const pixelCount = width * height;
+  const data = new Float32Array(3 * pixelCount);
+  PLANE_STATISTICS.forEach(({ mean, deviation }, planeIndex) => {
+    for (let index = 0; index < pixelCount; index++) {
+      const value = pixels[index * CHANNEL_COUNT + 2 - planeIndex] ?? 0;
+      data[planeIndex * pixelCount + index] = (value / 255 - mean) / deviation;
+    }
+  });
+  return { data, width, height };
+}
+
+/** Returns the pixel indexes of each 4-connected text region. Zeroes them in `probabilities`. */
+function extractRegions(probabilities: Float32Array, width: number): number[][] {
+  const regions: number[][] = [];
+  let region: number[] = [];
+  let probabilitySum = 0;
+  const visitPixel = (index: number): void => {
+    const probability = probabilities[index] ?? 0;
+    if (probability < MIN_PIXEL_PROBABILITY) return;
+    probabilities[index] = 0;
+    probabilitySum += probability;
+    region.push(index);
+  };
+
+  for (let seedIndex = 0; seedIndex < probabilities.length; seedIndex++) {
+    visitPixel(seedIndex);
+    if (region.length === 0) continue;
+    for (const index of region) {
+      if (index % width > 0) visitPixel(index - 1);
+      if (index % width < width - 1) visitPixel(index + 1);
+      visitPixel(index - width);
+      visitPixel(index + width);
+    }
+    const isProbable = probabilitySum / region.length >= MIN_REGION_PROBABILITY;
+    if (isProbable && region.length >= MIN_REGION_PIXEL_COUNT) regions.push(region);
+    region = [];
+    probabilitySum = 0;
+  }
+  return regions;
+}
+
+function roundToStride(length: number): number {
+  return Math.max(1, Math.round(length / MODEL_STRIDE)) * MODEL_STRIDE;
+}
+
+/** Detects text in the `source` rectangle of `bitmap`, scaled to `longSide` pixels. */
+export async function detectTextBoxes(
+  models: OcrModels,
+  bitmap: Bitmap,
+  source: Rectangle,
+  longSide: number,
+): Promise<TextBox[]> {
+  const pixelSize = Math.max(source.width, source.height) / longSide;
+  const width = roundToStride(source.width / pixelSize);
+  const height = roundToStride(source.height / pixelSize);
+  const input = toPlanarImage(await resizeBitmap(bitmap, source, width, height));
+  const { data: probabilities } = await models.runDetection(input);
+  return extractRegions(probabilities, width).map((region) => {
+    const points = region.map((index) => ({
+      x: source.left + (((index % width) + 0.5) * source.width) / width,
+      y: source.top + ((Math.floor(index / width) + 0.5) * source.height) / height,
+    }));
+    return fitTextBox(points, pixelSize);
+  });
+}
