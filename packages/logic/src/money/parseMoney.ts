@@ -71,6 +71,8 @@ export function parseMoney(text: string, currencyCode: string, languageTag: stri
   );
   const parts = /\d/.test(amount) ? splitAmount(amount, digitCount, languageTag) : null;
   if (parts === null || !INTEGER_PATTERN.test(parts.integerPart)) return INVALID;
+  // `1500.00` is valid in JPY, but `0,500` in USD may be a mistyped group.
+  if (parts.fractionPart.length > Math.max(digitCount, 2)) return INVALID;
   if (/[1-9]/.test(parts.fractionPart.slice(digitCount))) return INVALID;
 
   const minorDigits = parts.fractionPart.slice(0, digitCount).padEnd(digitCount, '0');

@@ -1,4 +1,4 @@
-import { getOrCreate } from '../getOrCreate';
+import { createCachedMapper } from './createCachedMapper';
 
 interface SortEntry<Value> {
   value: Value;
@@ -45,19 +45,19 @@ function mergeSorted<Entry extends { key: string }>(entries: Entry[], additions:
 export function createIncrementalSort<Value extends object>(
   createKey: (value: Value) => string,
 ): (values: readonly Value[]) => Value[] {
-  const entriesByValue = new WeakMap<Value, SortEntry<Value>>();
+  const getEntries = createCachedMapper((value: Value): SortEntry<Value> => ({
+    value,
+    key: createKey(value),
+    rank: 0,
+    generation: -1,
+  }));
   let generation = 0;
   let rankCount = 0;
-
-  function createEntry(value: Value): SortEntry<Value> {
-    return { value, key: createKey(value), rank: 0, generation: -1 };
-  }
 
   return (values) => {
     const entriesByRank = new Array<SortEntry<Value> | null>(rankCount).fill(null);
     const unrankedEntries: SortEntry<Value>[] = [];
-    for (const value of values) {
-      const entry = getOrCreate(entriesByValue, value, createEntry);
+    for (const entry of getEntries(values)) {
       if (entry.generation === generation && entriesByRank[entry.rank] === null) {
         entriesByRank[entry.rank] = entry;
       } else {

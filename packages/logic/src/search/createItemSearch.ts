@@ -1,11 +1,14 @@
 import type { Item } from '@shelfwyrm/types';
 import { getOrCreate } from '../getOrCreate';
+import { createCachedMapper } from './createCachedMapper';
+import { createInvertedIndex, type InvertedIndex, type TermMatches } from './invertedIndex';
 import { extractCodeWords, extractTextWords, parseQueryTerms } from './searchTerms';
-import { createWordDictionary, type WordDictionary, type WordMask } from './wordDictionary';
 
 const FREE_TEXT_FIELDS = ['name', 'colorName', 'notes'] as const;
 /** Fields with few distinct values, each of which is tokenized once. */
 const LOW_CARDINALITY_FIELDS = ['brand', 'faction', 'line', 'system', 'publisher'] as const;
+/** Replaced items stay in the index until it has this many documents per item. */
+const REBUILD_RATIO = 4;
 
 export const ITEM_SEARCH_FIELDS = [
   ...FREE_TEXT_FIELDS,
@@ -16,74 +19,49 @@ export const ITEM_SEARCH_FIELDS = [
 
 export type ItemSearch = (items: readonly Item[], query: string) => Item[];
 
-interface IndexRow {
-  item: Item;
-  wordIds: number[];
+interface ItemIndex extends InvertedIndex {
+  /** Adds the items that are not indexed yet. */
+  getDocumentIds: (items: readonly Item[]) => readonly number[];
 }
 
-function createItemIndexer(dictionary: WordDictionary): (item: Item) => IndexRow {
-  const wordIdsByText = new Map<string, number[]>();
-  const internText = (text: string): number[] => extractTextWords(text).map(dictionary.internWord);
+function createItemIndex(): ItemIndex {
+  const index = createInvertedIndex();
+  const wordsByText = new Map<string, string[]>();
 
-  return (item) => {
-    const wordIds = internText(FREE_TEXT_FIELDS.map((field) => item[field] ?? '').join(' '));
+  function addItem(item: Item): number {
+    const words = extractTextWords(FREE_TEXT_FIELDS.map((field) => item[field] ?? '').join(' '));
     for (const field of LOW_CARDINALITY_FIELDS) {
       const text = item[field];
-      if (text) wordIds.push(...getOrCreate(wordIdsByText, text, internText));
+      if (text) words.push(...getOrCreate(wordsByText, text, extractTextWords));
     }
-    if (item.productCode) {
-      wordIds.push(...extractCodeWords(item.productCode).map(dictionary.internCode));
-    }
-    if (item.colorHex) wordIds.push(dictionary.internCode(item.colorHex.slice(1).toLowerCase()));
-    return { item, wordIds: [...new Set(wordIds)] };
-  };
-}
-
-function hasMatchingWord({ wordIds }: IndexRow, mask: WordMask): boolean {
-  for (const wordId of wordIds) {
-    if (mask[wordId] === 1) return true;
+    const codes = item.productCode ? extractCodeWords(item.productCode) : [];
+    if (item.colorHex) codes.push(item.colorHex.slice(1).toLowerCase());
+    return index.addDocument(words, codes);
   }
-  return false;
+
+  return { ...index, getDocumentIds: createCachedMapper(addItem) };
 }
 
-function filterRows(
-  rows: IndexRow[],
-  terms: string[],
-  createPredicate: (term: string) => (row: IndexRow) => boolean,
-): IndexRow[] {
-  return terms.reduce(
-    (matches, term) => (matches.length > 0 ? matches.filter(createPredicate(term)) : matches),
-    rows,
-  );
-}
-
-function findExactRows(rows: IndexRow[], terms: string[], dictionary: WordDictionary): IndexRow[] {
-  return filterRows(rows, terms, (term) => {
-    const mask = dictionary.matchExactly(term);
-    return (row) => hasMatchingWord(row, mask);
+/** Returns the items that match all `termCount` terms with the fewest typos. */
+function selectClosestItems(
+  items: readonly Item[],
+  documentIds: readonly number[],
+  termCount: number,
+  { termCounts, typoCounts }: TermMatches,
+): Item[] {
+  let closestItems: Item[] = [];
+  let minTypoCount = termCount;
+  items.forEach((item, index) => {
+    const documentId = documentIds[index];
+    if (documentId === undefined || termCounts[documentId] !== termCount) return;
+    const typoCount = typoCounts[documentId] ?? 0;
+    if (typoCount < minTypoCount) {
+      minTypoCount = typoCount;
+      closestItems = [];
+    }
+    if (typoCount === minTypoCount) closestItems.push(item);
   });
-}
-
-/** Returns the rows that match every term, with the fewest approximate matches. */
-function findClosestRows(
-  rows: IndexRow[],
-  terms: string[],
-  dictionary: WordDictionary,
-): IndexRow[] {
-  const typoCounts = new Map<IndexRow, number>();
-  const getTypoCount = (row: IndexRow): number => typoCounts.get(row) ?? 0;
-  const matches = filterRows(rows, terms, (term) => {
-    const exactMask = dictionary.matchExactly(term);
-    const approximateMask = dictionary.matchApproximately(term);
-    return (row) => {
-      if (hasMatchingWord(row, exactMask)) return true;
-      if (!hasMatchingWord(row, approximateMask)) return false;
-      typoCounts.set(row, getTypoCount(row) + 1);
-      return true;
-    };
-  });
-  const minTypoCount = matches.reduce((min, row) => Math.min(min, getTypoCount(row)), Infinity);
-  return matches.filter((row) => getTypoCount(row) === minTypoCount);
+  return closestItems;
 }
 
 /**
@@ -92,10 +70,8 @@ function findClosestRows(
  * item identity, so an item must be replaced rather than mutated.
  */
 export function createItemSearch(): ItemSearch {
-  const dictionary = createWordDictionary();
-  const indexItem = createItemIndexer(dictionary);
-  const rowsByItem = new WeakMap<Item, IndexRow>();
-  let rows: IndexRow[] = [];
+  let index = createItemIndex();
+  let maxItemCount = 0;
 
   return (items, query) => {
     const trimmedQuery = query.trim();
@@ -109,12 +85,13 @@ export function createItemSearch(): ItemSearch {
       );
     }
 
-    rows = items.map((item, index) => {
-      const previousRow = rows[index];
-      return previousRow?.item === item ? previousRow : getOrCreate(rowsByItem, item, indexItem);
-    });
-    const exactRows = findExactRows(rows, terms, dictionary);
-    const matches = exactRows.length > 0 ? exactRows : findClosestRows(rows, terms, dictionary);
-    return matches.map((row) => row.item);
+    maxItemCount = Math.max(maxItemCount, items.length);
+    if (index.getDocumentCount() > REBUILD_RATIO * maxItemCount) index = createItemIndex();
+    const documentIds = index.getDocumentIds(items);
+    const selectItems = (matches: TermMatches): Item[] =>
+      selectClosestItems(items, documentIds, terms.length, matches);
+
+    const exactItems = selectItems(index.matchTerms(terms, 'exact'));
+    return exactItems.length > 0 ? exactItems : selectItems(index.matchTerms(terms, 'approximate'));
   };
 }

@@ -25,5 +25,6 @@ export function extractTextWords(text: string): string[] {
 /** Returns the forms in which `code` is typed: `WP-2047` yields `wp`, `2047` and `wp2047`. */
 export function extractCodeWords(code: string): string[] {
   const compactCode = tokenizeText(code).join('');
-  return [compactCode, ...extractTextWords(code), ...(compactCode.match(/\d+/g) ?? [])];
+  const numbers = compactCode.match(/\d+/g) ?? [];
+  return [...new Set([compactCode, ...extractTextWords(code), ...numbers])];
 }

@@ -1,0 +1,92 @@
+import { describe, expect, it, vi } from 'vitest';
+import { createItemSearch } from '../src/search';
+import { createTestItem } from './createTestItem';
+
+const ITEMS = [
+  createTestItem('Éowyn', { system: 'Middle-earth', notes: 'Armored, with a spare shield 🛡' }),
+  createTestItem('Fire Warriors', { faction: "T'au Empire", system: 'Warhammer 40,000' }),
+  createTestItem('Mechanicus Standard Grey', { brand: 'Citadel' }),
+  createTestItem('Mephiston Red', { brand: 'Citadel', colorHex: '#9A1115' }),
+  createTestItem('Black', { brand: 'Vallejo', productCode: '70.950' }),
+  createTestItem('Cold White', { productCode: '70.951', colorHex: '#950000' }),
+  createTestItem('Wyldwood', { line: 'Contrast', colorName: 'Umber', colorHex: '#FACADE' }),
+  createTestItem('Contract Killer', { publisher: 'Paizo' }),
+  createTestItem('Ash Gray', { line: 'Speedpaint', productCode: 'WP2047' }),
+  createTestItem('新版ウォーハンマー'),
+  createTestItem('Кодекс Орков'),
+];
+
+function searchNames(query, items = ITEMS, search = createItemSearch()) {
+  return search(items, query).map((item) => item.name);
+}
+
+describe('createItemSearch', () => {
+  it.each([
+    [['eowyn', 'ÉOWYN', 'middle earth', 'shield', '🛡'], ['Éowyn']],
+    [['tau', "T'au", 'T’au', '40000', '40,000', 'hammer'], ['Fire Warriors']],
+    [
+      ['gray', 'grey', 'gra'],
+      ['Mechanicus Standard Grey', 'Ash Gray'],
+    ],
+    [['red citadel', '#9a1115', '9A11', 'red'], ['Mephiston Red']],
+    [['red mephston', 'mehpiston', 'mephisston', 'nephiston', 'mephst'], ['Mephiston Red']],
+    [['70.950', '70950', '70-950', 'blak', 'valejo'], ['Black']],
+    [['70.95'], ['Black', 'Cold White']],
+    [['contrast', 'umber'], ['Wyldwood']],
+    [['paizo'], ['Contract Killer']],
+    [['wp2047', 'WP-2047', '2047', 'speed paint'], ['Ash Gray']],
+    [['ウォー', 'ｳｫｰ'], ['新版ウォーハンマー']],
+    [['кодекс'], ['Кодекс Орков']],
+  ])('matches %j', (queries, expectedNames) => {
+    for (const query of queries) expect(searchNames(query), query).toEqual(expectedNames);
+  });
+
+  it.each(['70.952', 'wp2048', 'facede', 'gold', 'mefiston', 'red vallejo', '(', '.*', '\\'])(
+    'matches nothing for %s',
+    (query) => expect(searchNames(query)).toEqual([]),
+  );
+
+  it('returns every item for a blank query', () => {
+    expect(createItemSearch()(ITEMS, '  ')).toEqual(ITEMS);
+  });
+
+  it('keeps the item in the results at every keystroke of a query with a typo', () => {
+    const query = 'standard mechnaicus gray';
+    for (let length = 1; length <= query.length; length += 1) {
+      expect(searchNames(query.slice(0, length))).toContain('Mechanicus Standard Grey');
+    }
+  });
+
+  it('returns only the matches with the fewest typos', () => {
+    const items = [createTestItem('Block Templar'), createTestItem('Black Templar')];
+    expect(searchNames('black tmeplar', items)).toEqual(['Black Templar']);
+  });
+
+  it('follows edits, deletions and reordering', () => {
+    const search = createItemSearch();
+    const [first, second] = [createTestItem('Contrast'), createTestItem('Contract')];
+    expect(searchNames('contrast', [first, second], search)).toEqual(['Contrast']);
+    expect(searchNames('con', [second, first], search)).toEqual(['Contract', 'Contrast']);
+    expect(searchNames('contrast', [second], search)).toEqual(['Contract']);
+    expect(searchNames('con', [{ ...second, name: 'Shade' }], search)).toEqual([]);
+  });
+
+  it('matches only the current name across index rebuilds', () => {
+    const search = createItemSearch();
+    for (let revision = 10; revision < 40; revision += 1) {
+      const items = [createTestItem(`Squad ${revision}`), ITEMS[0]];
+      expect(searchNames(`${revision}`, items, search)).toEqual([`Squad ${revision}`]);
+      expect(searchNames(`${revision - 1}`, items, search)).toEqual([]);
+      expect(searchNames('eowyn', items, search)).toEqual(['Éowyn']);
+    }
+  });
+
+  it('does not index an unchanged item again', () => {
+    const getNotes = vi.fn(() => 'magnetized');
+    const item = Object.defineProperty(createTestItem('Tank'), 'notes', { get: getNotes });
+    const search = createItemSearch();
+    search([item], 'tank');
+    expect(searchNames('magnet', [createTestItem('Walker'), item], search)).toEqual(['Tank']);
+    expect(getNotes).toHaveBeenCalledTimes(1);
+  });
+});

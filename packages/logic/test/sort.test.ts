@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { sortItems } from '../src/search';
+import { createIncrementalSort } from '../src/search/createIncrementalSort';
+import { createTestItem } from './createTestItem';
+
+const sortNames = (items, order) => sortItems(Object.freeze(items), order).map(({ name }) => name);
+
+describe('sortItems', () => {
+  it.each([
+    [['Squad', 'Squad #0', 'Squad #1', 'Squad #2', 'Squad 003', 'Squad #10']],
+    [['elf', 'Éowyn', 'Ork', 'Ork Boy', 'Orkish', 'Кодекс']],
+  ])('sorts names naturally: %j', (names) => {
+    expect(
+      sortNames(
+        names.toReversed().map((name) => createTestItem(name)),
+        'name',
+      ),
+    ).toEqual(names);
+  });
+
+  it.each([
+    ['brand', ['C', 'D', 'B', 'A']],
+    ['recent', ['B', 'A', 'D', 'C']],
+    ['quantity', ['D', 'A', 'C', 'B']],
+  ])('sorts by %s, then by name', (order, expectedNames) => {
+    const items = [
+      createTestItem('D', { brand: 'Citadel', editedAt: 900, quantity: 10 }),
+      createTestItem('C', { brand: 'citadel', editedAt: 5, quantity: 2 }),
+      createTestItem('B', { brand: 'Vallejo', editedAt: 1_800_000_000_000, quantity: 0 }),
+      createTestItem('A', { brand: null, editedAt: 1_000, quantity: 2 }),
+    ];
+    expect(sortNames(items, order)).toEqual(expectedNames);
+  });
+});
+
+describe('createIncrementalSort', () => {
+  it('equals a full sort for any sequence of overlapping inputs', () => {
+    const values = Array.from({ length: 20 }, (_, index) => ({ key: String(index % 15) }));
+    fc.assert(
+      fc.property(fc.array(fc.array(fc.constantFrom(...values), { maxLength: 30 })), (inputs) => {
+        const sortValues = createIncrementalSort(({ key }) => key);
+        for (const input of inputs) {
+          expect(sortValues(input).map(({ key }) => key)).toEqual(
+            input.map(({ key }) => key).sort(),
+          );
+        }
+      }),
+      { seed: 1 },
+    );
+  });
+});
