@@ -7,8 +7,25 @@ import type { PhotoTaskTable } from './photoTaskTable';
 const PERMANENT_ERROR_CODES: ErrorCode[] = ['image_invalid', 'image_too_large', 'invalid_request'];
 /** How long a copy waits for another device to upload its source. */
 const MISSING_SOURCE_TIMEOUT_MS = 30 * DAY_MS;
+const MAX_FILE_READ_RETRIES = 10;
 
-function isPermanentFailure(task: PhotoTask, code: ErrorCode): boolean {
+/** A task's most recent error code, and the number of consecutive attempts that failed with it. */
+export interface TaskFailure {
+  code: ErrorCode;
+  attemptCount: number;
+}
+
+interface AttemptContext {
+  table: PhotoTaskTable;
+  mediaStore: MediaStore;
+  lastFailure: TaskFailure | undefined;
+  isCurrent: () => boolean;
+}
+
+function isPermanentFailure(task: PhotoTask, code: ErrorCode, lastFailure?: TaskFailure): boolean {
+  if (code === 'stored_row_corrupt') {
+    return lastFailure?.code === code && lastFailure.attemptCount >= MAX_FILE_READ_RETRIES;
+  }
   if (task.type === 'copy' && code === 'not_found') {
     return Date.now() - task.createdAt > MISSING_SOURCE_TIMEOUT_MS;
   }
@@ -36,9 +53,7 @@ async function sendTask(
  */
 export async function attemptPhotoTask(
   task: PhotoTask,
-  table: PhotoTaskTable,
-  mediaStore: MediaStore,
-  isCurrent: () => boolean,
+  { table, mediaStore, lastFailure, isCurrent }: AttemptContext,
 ): Promise<void> {
   const recordOutcome = (operation: () => void | Promise<void>): Promise<void> =>
     table.runExclusively(() => (isCurrent() ? operation() : undefined));
@@ -49,7 +64,7 @@ export async function attemptPhotoTask(
     if (!isCurrent()) return;
     const code = getErrorCode(error);
     await recordOutcome(() =>
-      isPermanentFailure(task, code)
+      isPermanentFailure(task, code, lastFailure)
         ? table.saveTasks([{ ...task, rejectionCode: code }])
         : table.markFailed(task.key),
     );

@@ -2,19 +2,17 @@ import { MINUTE_MS } from '@shelfwyrm/logic';
 import { AppError, getErrorCode, type ErrorCode } from '@shelfwyrm/types';
 import type { MediaStore } from '@/api/mediaStore';
 import type { NetworkMonitor } from '@/platform/types';
-import { attemptPhotoTask } from './attemptPhotoTask';
+import { attemptPhotoTask, type TaskFailure } from './attemptPhotoTask';
 import type { PhotoTask } from './photoTask';
 import type { PhotoTaskTable } from './photoTaskTable';
 
 const MAX_CONCURRENT_ATTEMPTS = 3;
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
-/** This device has no bytes to upload, so `flush` neither waits for the task nor reports it. */
-const MISSING_SOURCE_CODES: ErrorCode[] = ['not_found', 'stored_row_corrupt'];
 
-interface Backoff {
-  delayMs: number;
-  isSourceMissing: boolean;
+/** This device has no bytes to upload, so `flush` neither waits for the task nor reports it. */
+function isSourceMissing(code: ErrorCode | undefined): boolean {
+  return code === 'not_found' || code === 'stored_row_corrupt';
 }
 
 interface FlushRequest {
@@ -38,7 +36,7 @@ export function createPhotoScheduler(
   network: NetworkMonitor,
 ): PhotoScheduler {
   const activeKeys = new Set<string>();
-  const backoffs = new WeakMap<PhotoTask, Backoff>();
+  const failures = new WeakMap<PhotoTask, TaskFailure>();
   const retryTimers = new Map<PhotoTask, ReturnType<typeof setTimeout>>();
   const flushRequests: FlushRequest[] = [];
   let unsubscribe: (() => void) | null = null;
@@ -52,15 +50,16 @@ export function createPhotoScheduler(
 
   function handleFailure(task: PhotoTask, cause: unknown): void {
     const code = getErrorCode(cause);
-    const isSourceMissing = MISSING_SOURCE_CODES.includes(code);
-    const delayMs = backoffs.get(task)?.delayMs ?? INITIAL_RETRY_DELAY_MS;
-    backoffs.set(task, { delayMs: Math.min(delayMs * 2, MAX_RETRY_DELAY_MS), isSourceMissing });
+    const lastFailure = failures.get(task);
+    const retryCount = lastFailure?.code === code ? lastFailure.attemptCount : 0;
+    failures.set(task, { code, attemptCount: retryCount + 1 });
+    const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
     const timer = setTimeout(() => {
       retryTimers.delete(task);
       runDueTasks();
     }, delayMs);
     retryTimers.set(task, timer);
-    if (task.type !== 'remove' && !isSourceMissing) {
+    if (task.type !== 'remove' && !isSourceMissing(code)) {
       settleFlushRequests(new AppError(code, `Photo upload failed: key=${task.key}`, { cause }));
     }
   }
@@ -69,7 +68,12 @@ export function createPhotoScheduler(
     const isCurrent = (): boolean => unsubscribe !== null && table.tasks.get(task.key) === task;
     activeKeys.add(task.key);
     try {
-      await attemptPhotoTask(task, table, mediaStore, isCurrent);
+      await attemptPhotoTask(task, {
+        table,
+        mediaStore,
+        lastFailure: failures.get(task),
+        isCurrent,
+      });
     } catch (error) {
       if (unsubscribe) handleFailure(task, error);
     }
@@ -81,7 +85,7 @@ export function createPhotoScheduler(
     const tasks = [...table.tasks.values()].filter((task) => !task.rejectionCode);
     const uploads = tasks.filter((task) => task.type !== 'remove');
     const isAwaitingSource = (task: PhotoTask): boolean =>
-      retryTimers.has(task) && backoffs.get(task)?.isSourceMissing === true;
+      retryTimers.has(task) && isSourceMissing(failures.get(task)?.code);
     if (uploads.every(isAwaitingSource)) settleFlushRequests();
     if (!unsubscribe || !network.isOnline()) {
       settleFlushRequests(

@@ -1,0 +1,189 @@
+import { DAY_MS, HOUR_MS } from '@shelfwyrm/logic';
+import { AppError, LIMITS } from '@shelfwyrm/types';
+import fc from 'fast-check';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { SLOW_UPLOAD_DELAY_MS } from '../../../../dev/fakes/mediaFaults';
+import { createPhotoDevice, PHOTO_BYTES, PHOTO_URI } from './photoDevice';
+
+const REMOTE_KEY = 'users/alice/items/remote/photo';
+
+const getPendingPhotos = (queue) => queue.store.getState().pendingPhotos;
+const expectErrorCode = (promise, code) => expect(promise).rejects.toMatchObject({ code });
+
+async function startWithPhoto(options) {
+  const device = createPhotoDevice(options);
+  const queue = await device.startQueue();
+  const key = await queue.addPhoto('item', PHOTO_URI);
+  await vi.advanceTimersByTimeAsync(0);
+  return { device, queue, key };
+}
+
+function expectNoLocalData(device) {
+  expect([...device.storedValues.keys(), ...device.storedFiles.keys()]).toEqual([]);
+}
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+describe('uploads', () => {
+  it('displays the local file offline, then uploads it on reconnect', async () => {
+    const { device, queue, key } = await startWithPhoto({ isOnline: false });
+    expect(key).toMatch(/^users\/alice\/items\/item\/[0-9a-f-]{36}$/);
+    expect(device.storedFiles.get(getPendingPhotos(queue).get(key).source.uri)).toEqual(
+      PHOTO_BYTES,
+    );
+    await expectErrorCode(queue.flush(), 'offline');
+
+    device.network.setOnline(true);
+    await vi.advanceTimersByTimeAsync(0);
+    expect(await device.server.get(key)).toEqual(PHOTO_BYTES);
+    expect(getPendingPhotos(queue).size).toBe(0);
+    expectNoLocalData(device);
+  });
+
+  it('marks a failed upload and retries it with exponential backoff', async () => {
+    const { device, queue, key } = await startWithPhoto({ fault: 'fail' });
+    expect(getPendingPhotos(queue).get(key).hasFailed).toBe(true);
+    await vi.advanceTimersByTimeAsync(1_000 + 2_000 + 4_000);
+    expect(device.putSpy).toHaveBeenCalledTimes(4);
+    await expectErrorCode(queue.flush(), 'upload_failed');
+
+    device.setFault('none');
+    await vi.runAllTimersAsync();
+    expect(await device.server.get(key)).toEqual(PHOTO_BYTES);
+  });
+
+  it('uploads a photo while one upload stalls and another fails', async () => {
+    const { device, queue, key } = await startWithPhoto({ fault: 'slow' });
+    device.setFault('none');
+    device.putSpy.mockRejectedValueOnce(new AppError('internal', 'Server error'));
+    const failedKey = await queue.addPhoto('item', PHOTO_URI);
+    const uploadedKey = await queue.addPhoto('item', PHOTO_URI);
+    await vi.advanceTimersByTimeAsync(0);
+    expect([...getPendingPhotos(queue).keys()]).toEqual([key, failedKey]);
+    expect(await device.server.get(uploadedKey)).toEqual(PHOTO_BYTES);
+  });
+
+  it('resumes after a crash during an upload, for the same user only', async () => {
+    const { device, key } = await startWithPhoto({ fault: 'slow' });
+    vi.clearAllTimers();
+    device.setFault('none');
+    expect(getPendingPhotos(await device.startQueue('ali')).size).toBe(0);
+    await (await device.startQueue()).flush();
+    expect(await device.server.get(key)).toEqual(PHOTO_BYTES);
+    expectNoLocalData(device);
+  });
+
+  it('keeps a rejected photo on the device without retrying it or blocking flush', async () => {
+    const { device, queue, key } = await startWithPhoto({ fault: 'fail' });
+    device.putSpy.mockClear().mockRejectedValue(new AppError('image_invalid', 'Not an image'));
+    await expectErrorCode(queue.flush(), 'image_invalid');
+    await queue.stop();
+
+    const restartedQueue = await device.startQueue();
+    await restartedQueue.flush();
+    await vi.advanceTimersByTimeAsync(HOUR_MS);
+    expect(device.putSpy).toHaveBeenCalledTimes(1);
+    expect(getPendingPhotos(restartedQueue).get(key).rejectionCode).toBe('image_invalid');
+
+    await restartedQueue.releasePhotos([key]);
+    await vi.runAllTimersAsync();
+    expectNoLocalData(device);
+  });
+
+  it('stops retrying a photo whose file is missing', async () => {
+    const { device, queue, key } = await startWithPhoto({ fault: 'fail' });
+    device.storedFiles.clear();
+    await queue.flush();
+    await vi.runAllTimersAsync();
+    expect(getPendingPhotos(queue).get(key).rejectionCode).toBe('stored_row_corrupt');
+  });
+
+  it('rejects an unreadable file, an oversized file and a failed write, storing nothing', async () => {
+    const device = createPhotoDevice();
+    const queue = await device.startQueue();
+    await expectErrorCode(queue.addPhoto('item', 'missing.jpg'), 'image_invalid');
+    vi.spyOn(device.files, 'readBytes').mockResolvedValueOnce(
+      new Uint8Array(LIMITS.uploadBytes + 1),
+    );
+    await expectErrorCode(queue.addPhoto('item', PHOTO_URI), 'image_too_large');
+    vi.spyOn(device.storage, 'setMany').mockRejectedValueOnce(new Error('ENOSPC'));
+    await expectErrorCode(queue.addPhoto('item', PHOTO_URI), 'storage_write_failed');
+    expectNoLocalData(device);
+  });
+});
+
+describe('copies and releases', () => {
+  it('uploads the copy of a pending photo after the original is released', async () => {
+    const { device, queue, key } = await startWithPhoto({ isOnline: false });
+    const copyKey = await queue.copyPhoto('duplicate', key);
+    await queue.releasePhotos([key]);
+    device.network.setOnline(true);
+    await queue.flush();
+    expect(device.putSpy.mock.calls).toEqual([[copyKey, PHOTO_BYTES]]);
+  });
+
+  it('removes a photo that was released during its upload', async () => {
+    const { device, queue, key } = await startWithPhoto({ fault: 'slow' });
+    await queue.releasePhotos([key]);
+    await vi.advanceTimersByTimeAsync(SLOW_UPLOAD_DELAY_MS);
+    await expectErrorCode(device.server.get(key), 'not_found');
+    expectNoLocalData(device);
+  });
+
+  it('waits for a source that another device has yet to upload, without blocking flush', async () => {
+    const { device, queue } = await startWithPhoto();
+    const copyKey = await queue.copyPhoto('duplicate', REMOTE_KEY);
+    await queue.flush();
+    expect(getPendingPhotos(queue).get(copyKey).source).toEqual({ key: REMOTE_KEY });
+    await device.server.put(REMOTE_KEY, PHOTO_BYTES);
+    await vi.runAllTimersAsync();
+    expect(await device.server.get(copyKey)).toEqual(PHOTO_BYTES);
+  });
+
+  it('rejects a copy whose source is still missing after 30 days', async () => {
+    const { queue } = await startWithPhoto();
+    const copyKey = await queue.copyPhoto('duplicate', REMOTE_KEY);
+    vi.setSystemTime(Date.now() + 31 * DAY_MS);
+    await vi.runAllTimersAsync();
+    expect(getPendingPhotos(queue).get(copyKey).rejectionCode).toBe('not_found');
+  });
+});
+
+it('stores exactly the unreleased photos after any sequence of operations and faults', async () => {
+  const operationTypes = ['add', 'copy', 'release', 'restart', 'network', 'fault', 'wait'];
+  const operation = fc.tuple(fc.constantFrom(...operationTypes), fc.nat(6_000));
+  await fc.assert(
+    fc.asyncProperty(fc.array(operation, { maxLength: 40, size: 'max' }), async (operations) => {
+      const device = createPhotoDevice();
+      let queue = await device.startQueue();
+      const liveKeys = [];
+      const releasedKeys = [];
+      for (const [type, value] of operations) {
+        const key = liveKeys[value % liveKeys.length];
+        if (type === 'add') liveKeys.push(await queue.addPhoto('item', PHOTO_URI));
+        if (type === 'copy' && key) liveKeys.push(await queue.copyPhoto('duplicate', key));
+        if (type === 'release' && key) {
+          releasedKeys.push(...liveKeys.splice(liveKeys.indexOf(key), 1));
+          await queue.releasePhotos([key]);
+        }
+        if (type === 'restart') {
+          await queue.stop();
+          vi.clearAllTimers();
+          queue = await device.startQueue();
+        }
+        if (type === 'network') device.network.setOnline(value % 2 === 0);
+        if (type === 'fault') device.setFault(['none', 'fail', 'slow'][value % 3]);
+        if (type === 'wait') await vi.advanceTimersByTimeAsync(value);
+      }
+      device.setFault('none');
+      device.network.setOnline(true);
+      await vi.runAllTimersAsync();
+
+      for (const key of liveKeys) expect(await device.server.get(key)).toEqual(PHOTO_BYTES);
+      for (const key of releasedKeys) await expectErrorCode(device.server.get(key), 'not_found');
+      expectNoLocalData(device);
+    }),
+    { seed: 1, numRuns: 100 },
+  );
+});
