@@ -12,7 +12,7 @@ export async function runWithTimeout<Result>(
   const controller = new AbortController();
   const timeoutError = new AppError(errorCode, `Deadline exceeded: timeoutMs=${timeoutMs}`);
   const startedAt = performance.now();
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(() => {
       reject(timeoutError);

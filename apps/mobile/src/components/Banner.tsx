@@ -1,0 +1,70 @@
+import { RADII, SIZES, SPACING, type StatusTone } from '@shelfwyrm/tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '@/lib/errorMessages';
+import { useIsOnline } from '@/platform/useIsOnline';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { usePalette } from '@/theme/ThemeContext';
+import { Icon } from './Icon';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: StatusTone;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => unknown };
+}
+
+export function Banner({
+  message,
+  title,
+  tone = 'info',
+  icon = Info,
+  action,
+}: BannerProps): ReactNode {
+  const backgroundColor = usePalette().tones[tone].tint;
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : undefined}
+      gap="md"
+      align="flex-start"
+      style={[styles.banner, { backgroundColor }]}
+    >
+      <Icon icon={icon} color={tone} />
+      <Stack gap="xxs" style={layoutStyles.fill}>
+        {Boolean(title) && <Text variant="bodyStrong">{title}</Text>}
+        <Text variant="small">{message}</Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="bodyStrong" color={tone}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Stack>
+    </Row>
+  );
+}
+
+export function ErrorBanner({ error }: { error: unknown }): ReactNode {
+  return error ? (
+    <Banner tone="danger" icon={CircleAlert} message={getErrorMessage(error)} />
+  ) : null;
+}
+
+/** Shows `message` while the device is offline. */
+export function OfflineBanner({ message }: { message: string }): ReactNode {
+  return useIsOnline() ? null : <Banner tone="neutral" icon={CloudOff} message={message} />;
+}
+
+const styles = StyleSheet.create({
+  banner: { padding: SPACING.md, borderRadius: RADII.control },
+  action: { minHeight: SIZES.touchTarget, justifyContent: 'center', marginBottom: -SPACING.sm },
+});

@@ -1,0 +1,35 @@
+import { SIZES, SPACING } from '@shelfwyrm/tokens';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { Stack } from './Stack';
+
+/** The bar that holds a screen's main action. It clears the home indicator unless a tab bar does. */
+export function Footer({
+  isAboveTabBar,
+  children,
+}: {
+  isAboveTabBar?: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.footer, !isAboveTabBar && { paddingBottom: bottom + SPACING.md }]}>
+      <Stack gap="sm" style={[layoutStyles.readableWidth, layoutStyles.gutter]}>
+        {children}
+      </Stack>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  footer: {
+    paddingVertical: SPACING.md,
+    borderTopWidth: SIZES.border,
+    borderTopColor: palette.border,
+    backgroundColor: palette.background,
+  },
+}));

@@ -1,0 +1,32 @@
+import { SIZES } from '@shelfwyrm/tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePalette } from '@/theme/ThemeContext';
+import { getForegroundColor, type ForegroundColor } from './Text';
+
+interface IconProps {
+  icon: LucideIcon;
+  color?: ForegroundColor;
+  size?: number;
+  isFilled?: boolean;
+}
+
+export function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = SIZES.icon,
+  isFilled,
+}: IconProps): ReactNode {
+  const strokeColor = getForegroundColor(usePalette(), color);
+  return (
+    <View aria-hidden>
+      <Glyph
+        color={strokeColor}
+        fill={isFilled ? strokeColor : 'none'}
+        size={size}
+        strokeWidth={size > SIZES.icon ? 1.6 : 2}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { SIZES } from '@shelfwyrm/tokens';
+import { LIMITS } from '@shelfwyrm/types';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Input } from './form/Input';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface SearchFieldProps {
+  label: string;
+  placeholder?: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchField({
+  label,
+  placeholder = label,
+  value,
+  onChange,
+}: SearchFieldProps): ReactNode {
+  return (
+    <Input
+      role="searchbox"
+      aria-label={label}
+      placeholder={placeholder}
+      value={value}
+      onChangeText={onChange}
+      maxLength={LIMITS.nameLength}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={<Icon icon={Search} color="muted" />}
+      trailing={
+        value !== '' && (
+          <Touchable
+            aria-label="Clear search"
+            onPress={() => onChange('')}
+            style={styles.clearButton}
+          >
+            <Icon icon={X} color="muted" />
+          </Touchable>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  clearButton: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { usePalette } from '@/theme/ThemeContext';
+import { getForegroundColor, type ForegroundColor } from './Text';
+
+export function Spinner({
+  color = 'accent',
+  size,
+}: {
+  color?: ForegroundColor;
+  size?: 'large';
+}): ReactNode {
+  return (
+    <ActivityIndicator
+      aria-label="Loading"
+      size={size}
+      color={getForegroundColor(usePalette(), color)}
+    />
+  );
+}

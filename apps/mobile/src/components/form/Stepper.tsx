@@ -1,0 +1,60 @@
+import { SIZES } from '@shelfwyrm/tokens';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../IconButton';
+import { Row } from '../Stack';
+import { Input } from './Input';
+
+interface StepperProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+}
+
+/** An integer from `min` to `max` that can be stepped or typed. */
+export function Stepper({ label, value, min, max, onChange }: StepperProps): ReactNode {
+  const [isCleared, setIsCleared] = useState(false);
+
+  function changeValue(nextValue: number, isEmptyText = false): void {
+    setIsCleared(isEmptyText);
+    onChange(Math.min(max, Math.max(min, nextValue)));
+  }
+
+  return (
+    <Row gap="xs">
+      <IconButton
+        icon={Minus}
+        label={`Decrease ${label}`}
+        isDisabled={value <= min}
+        onPress={() => changeValue(value - 1)}
+      />
+      <View style={styles.inputBox}>
+        <Input
+          aria-label={label}
+          inputMode="numeric"
+          selectTextOnFocus
+          value={isCleared ? '' : String(value)}
+          placeholder={String(value)}
+          onChangeText={(text) => /^\d*$/.test(text) && changeValue(Number(text), text === '')}
+          onBlur={() => setIsCleared(false)}
+          style={styles.input}
+        />
+      </View>
+      <IconButton
+        icon={Plus}
+        label={`Increase ${label}`}
+        isDisabled={value >= max}
+        onPress={() => changeValue(value + 1)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  inputBox: { width: SIZES.illustration },
+  input: { textAlign: 'center' },
+});

@@ -1,0 +1,37 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { ConfirmSheet } from './ConfirmSheet';
+
+/** The actions of the back button, the back gesture and the Android back key. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+/**
+ * Asks before going back while `isDirty`. A screen that has saved leaves with `replace`, `popTo`
+ * or `leaveAfterSave`, which are not questioned.
+ */
+export function DiscardGuard({ isDirty }: { isDirty: boolean }): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isDirty, ({ data: { action } }) => {
+    const isSaved = action.payload !== undefined && 'isSaved' in action.payload;
+    if (BACK_ACTION_TYPES.includes(action.type) && !isSaved) setBlockedAction(action);
+    else navigation.dispatch(action);
+  });
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmSheet
+      title="Discard changes?"
+      message="What you entered here hasn't been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      isDestructive
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}
+
+export function leaveAfterSave(navigation: { dispatch: (action: NavigationAction) => void }): void {
+  navigation.dispatch({ type: 'POP', payload: { count: 1, isSaved: true } });
+}

@@ -1,0 +1,120 @@
+import { RADII, SIZES, SPACING } from '@shelfwyrm/tokens';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { IconButton } from '../IconButton';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { useSheetMotion } from './useSheetMotion';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Disables dismissal by drag or backdrop, so that typed text is not lost by accident. */
+  isDirty?: boolean;
+  /** Fills the window's height and leaves scrolling to `children`, for a virtualized list. */
+  isFullHeight?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet, open for as long as it is mounted. */
+export function Sheet({
+  title,
+  onClose,
+  isDirty = false,
+  isFullHeight,
+  footer,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const { dismiss, dragGesture, panelStyle, backdropStyle } = useSheetMotion(onClose, !isDirty);
+
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={dismiss}
+    >
+      <GestureHandlerRootView style={layoutStyles.fill}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            disabled={isDirty}
+            onPress={dismiss}
+            style={[!isFullHeight && layoutStyles.grow, { height: top + SPACING.xl }]}
+          />
+          <Animated.View
+            style={[
+              layoutStyles.readableWidth,
+              styles.panel,
+              isFullHeight && layoutStyles.fill,
+              { paddingBottom: bottom + SPACING.lg },
+              panelStyle,
+            ]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View style={styles.header}>
+                <View style={styles.handle} />
+                <Row>
+                  <Text role="heading" variant="title" numberOfLines={3} style={layoutStyles.fill}>
+                    {title}
+                  </Text>
+                  <IconButton icon={X} label="Close" onPress={dismiss} />
+                </Row>
+              </View>
+            </GestureDetector>
+            {isFullHeight ? (
+              <Stack style={[layoutStyles.fill, layoutStyles.gutter]}>{children}</Stack>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  backdrop: { backgroundColor: palette.scrim },
+  container: { flex: 1, overflow: 'hidden' },
+  panel: {
+    flexShrink: 1,
+    backgroundColor: palette.background,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderWidth: SIZES.border,
+    borderBottomWidth: 0,
+    borderColor: palette.border,
+  },
+  header: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
+  handle: {
+    alignSelf: 'center',
+    width: SPACING.xxl,
+    height: SPACING.xs,
+    marginVertical: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: palette.border,
+  },
+  content: { paddingHorizontal: SPACING.gutter, gap: SPACING.lg },
+  footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.lg, gap: SPACING.sm },
+}));

@@ -1,0 +1,7 @@
+/** The part of a TanStack Query result that Firestore listeners also provide. */
+export interface QueryState<Data> {
+  /** `undefined` until the first result arrives. */
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+}

@@ -1,0 +1,21 @@
+import { create } from 'zustand';
+import { getErrorMessage } from '@/lib/errorMessages';
+
+export interface Toast {
+  message: string;
+  tone: 'success' | 'danger';
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
+  useToastStore.setState({ toast: { message, tone } });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), 'danger');
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}

@@ -1,0 +1,20 @@
+import type { Palette } from '@shelfwyrm/tokens';
+import { StyleSheet } from 'react-native';
+import { usePalette } from './ThemeContext';
+
+/** Creates a hook that returns the named styles for the current palette, built once per palette. */
+export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (palette: Palette) => Styles,
+): () => Styles {
+  const stylesByPalette = new Map<Palette, Styles>();
+
+  function getStyles(palette: Palette): Styles {
+    const styles = stylesByPalette.get(palette) ?? StyleSheet.create(buildStyles(palette));
+    stylesByPalette.set(palette, styles);
+    return styles;
+  }
+
+  return function useStyles() {
+    return getStyles(usePalette());
+  };
+}

@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './logo';
+export * from './metrics';
+export * from './typography';
