@@ -4,8 +4,8 @@ import { testGoogleSignIn } from '../../../../dev/native/testLogin';
 import { TestLoginChooser } from '../../../../dev/native/TestLoginChooser';
 
 it.each([
-  [/US seller/, createGoogleIdToken(TEST_ACCOUNTS_BY_ID.seller)],
-  [/Cancel/, null],
+  [/US seller/i, createGoogleIdToken(TEST_ACCOUNTS_BY_ID.seller)],
+  [/Cancel/i, null],
 ])('resolves getIdToken and closes the chooser when %s is pressed', async (name, expectedToken) => {
   const idToken = testGoogleSignIn.getIdToken();
   render(<TestLoginChooser />);
