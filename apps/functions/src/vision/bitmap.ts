@@ -38,16 +38,12 @@ export async function decodeBitmap(bytes: Buffer): Promise<Bitmap> {
   );
 }
 
-/** Stretches the `source` rectangle of `bitmap` to `width` × `height`. */
-export async function resizeBitmap(
+/** Runs the sharp operations that `addOperations` appends on a copy of `bitmap`. */
+export async function transformBitmap(
   bitmap: Bitmap,
-  source: Rectangle,
-  width: number,
-  height: number,
+  addOperations: (image: Sharp) => Sharp,
 ): Promise<Bitmap> {
   const { default: sharp } = await import('sharp');
   const raw = { width: bitmap.width, height: bitmap.height, channels: CHANNEL_COUNT } as const;
-  return renderBitmap(
-    sharp(bitmap.data, { raw }).extract(source).resize(width, height, { fit: 'fill' }),
-  );
+  return renderBitmap(addOperations(sharp(bitmap.data, { raw })));
 }

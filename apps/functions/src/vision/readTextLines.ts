@@ -1,4 +1,4 @@
-import type { Bitmap } from './bitmap';
+import type { Bitmap, Rectangle } from './bitmap';
 import { detectTextBoxes } from './ocr/detectTextBoxes';
 import { loadOcrModels } from './ocr/ocrModels';
 import { calculateInputWidth, recognizeLine, type TextLine } from './ocr/recognizeLine';
@@ -10,6 +10,12 @@ export type { TextLine };
 const DETECTION_LONG_SIDES = [640, 320];
 /** Total recognition input width per image. It bounds the latency on a page of small print. */
 const INPUT_WIDTH_BUDGET = 7_000;
+const REREAD_WIDTH_BUDGET = 3_000;
+const REREAD_LONG_SIDE = 448;
+/** Added to the width of each box, in line heights. */
+const REREAD_EXTENSION = 2;
+/** As a fraction of the longer side of the image. */
+const TEXT_AREA_MARGIN = 0.12;
 const MIN_CONFIDENCE = 0.5;
 /** A line at this confidence is not read again in the other direction. */
 const ORIENTED_CONFIDENCE = 0.85;
@@ -22,6 +28,10 @@ function isSameArea(first: TextBox, second: TextBox): boolean {
   return widthRatio > 0.8 && Math.max(...coverages) > 0.75 && Math.min(...coverages) > 0.45;
 }
 
+function hasFinalReading(box: TextBox, lines: TextLine[]): boolean {
+  return lines.some((line) => line.confidence >= FINAL_CONFIDENCE && isSameArea(line.box, box));
+}
+
 /** Counts the confidently read characters that run in the direction of `box`, less the opposite. */
 function countDirectionVotes(box: TextBox, lines: TextLine[]): number {
   return lines
@@ -32,21 +42,16 @@ function countDirectionVotes(box: TextBox, lines: TextLine[]): number {
     );
 }
 
-/**
- * Reads the Latin text in `bitmap` at any rotation, largest first. Lines can overlap: an uncertain
- * area yields one reading per detection scale. `removeOverlappingLines` keeps the best of each.
- */
-export async function readTextLines(bitmap: Bitmap, signal?: AbortSignal): Promise<TextLine[]> {
+/** Reads `boxes`, largest first, until their input widths add up to `widthBudget`. */
+async function recognizeBoxes(
+  bitmap: Bitmap,
+  boxes: TextBox[],
+  widthBudget: number,
+  signal: AbortSignal | undefined,
+): Promise<TextLine[]> {
   const models = await loadOcrModels();
-  const bounds = { left: 0, top: 0, width: bitmap.width, height: bitmap.height };
-  const boxes: TextBox[] = [];
-  for (const longSide of DETECTION_LONG_SIDES) {
-    signal?.throwIfAborted();
-    boxes.push(...(await detectTextBoxes(models, bitmap, bounds, longSide)));
-  }
-
   const lines: TextLine[] = [];
-  let remainingWidth = INPUT_WIDTH_BUDGET;
+  let remainingWidth = widthBudget;
   const readBox = (box: TextBox): Promise<TextLine> => {
     signal?.throwIfAborted();
     remainingWidth -= calculateInputWidth(box);
@@ -54,8 +59,7 @@ export async function readTextLines(bitmap: Bitmap, signal?: AbortSignal): Promi
   };
   for (const box of boxes.sort((first, second) => second.height - first.height)) {
     if (remainingWidth <= 0) break;
-    if (lines.some((line) => line.confidence >= FINAL_CONFIDENCE && isSameArea(line.box, box)))
-      continue;
+    if (hasFinalReading(box, lines)) continue;
     const voteCount = countDirectionVotes(box, lines);
     let line = await readBox(voteCount < 0 ? reverseBox(box) : box);
     const isDirectionUnknown = isVertical(box) || (voteCount <= 0 && box.width > 2 * box.height);
@@ -67,6 +71,64 @@ export async function readTextLines(bitmap: Bitmap, signal?: AbortSignal): Promi
     if (line.confidence >= MIN_CONFIDENCE) lines.push(line);
   }
   return lines;
+}
+
+/**
+ * Reads the Latin text in `bitmap` at any rotation, largest first. Lines can overlap: an uncertain
+ * area yields one reading per detection scale. `removeOverlappingLines` keeps the best of each.
+ */
+export async function readTextLines(bitmap: Bitmap, signal?: AbortSignal): Promise<TextLine[]> {
+  const models = await loadOcrModels();
+  const source = { left: 0, top: 0, width: bitmap.width, height: bitmap.height };
+  const boxes: TextBox[] = [];
+  for (const longSide of DETECTION_LONG_SIDES) {
+    signal?.throwIfAborted();
+    boxes.push(...(await detectTextBoxes(models, bitmap, { source, longSide })));
+  }
+  return recognizeBoxes(bitmap, boxes, INPUT_WIDTH_BUDGET, signal);
+}
+
+/** Returns the bounds of `lines` with a margin for undetected text, or all of `bitmap` without lines. */
+function findTextArea({ width, height }: Bitmap, lines: TextLine[]): Rectangle {
+  if (lines.length === 0) return { left: 0, top: 0, width, height };
+  const margin = TEXT_AREA_MARGIN * Math.max(width, height);
+  const findRange = (axis: 'x' | 'y', limit: number): [number, number] => [
+    Math.max(
+      0,
+      Math.floor(Math.min(...lines.map(({ box }) => box.center[axis] - box.width / 2)) - margin),
+    ),
+    Math.min(
+      limit,
+      Math.ceil(Math.max(...lines.map(({ box }) => box.center[axis] + box.width / 2)) + margin),
+    ),
+  ];
+  const [left, right] = findRange('x', width);
+  const [top, bottom] = findRange('y', height);
+  return { left, top, width: right - left, height: bottom - top };
+}
+
+/**
+ * Returns further readings of the area around `lines`, magnified, upright and sideways. It recovers
+ * faint and sideways text at about the cost of `readTextLines`.
+ */
+export async function rereadTextArea(
+  bitmap: Bitmap,
+  lines: TextLine[],
+  signal?: AbortSignal,
+): Promise<TextLine[]> {
+  signal?.throwIfAborted();
+  const models = await loadOcrModels();
+  const view = { source: findTextArea(bitmap, lines), longSide: REREAD_LONG_SIDE };
+  const uprightBoxes = await detectTextBoxes(models, bitmap, view);
+  const sidewaysBoxes = await detectTextBoxes(models, bitmap, { ...view, isSideways: true });
+  const boxes = [
+    ...uprightBoxes.filter((box) => !isVertical(box)),
+    ...sidewaysBoxes.filter(isVertical),
+  ]
+    .filter((box) => !hasFinalReading(box, lines))
+    // The detector cuts off the faint ends of a line, which the recognizer can often still read.
+    .map((box) => ({ ...box, width: box.width + REREAD_EXTENSION * box.height }));
+  return recognizeBoxes(bitmap, boxes, REREAD_WIDTH_BUDGET, signal);
 }
 
 /** Keeps the best reading of each area: the longest, weighted by confidence. */

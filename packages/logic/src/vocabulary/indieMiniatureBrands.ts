@@ -34,7 +34,7 @@ export const INDIE_MINIATURE_BRANDS: readonly PaintBrand[] = [
     lines: [
       defineLine('Layer', 'acrylic', 15, 'Layer paints'),
       defineLine('Antithesis', 'contrast', null, 'Antithesis paints'),
-      defineLine('One-coat', 'acrylic', 15, 'One-coat paints'),
+      defineLine('One-coat', 'acrylic', 17, 'One-coat paints'),
     ],
   },
   {
@@ -80,7 +80,7 @@ export const INDIE_MINIATURE_BRANDS: readonly PaintBrand[] = [
     aliases: [],
     lines: [defineLine('Alpha', 'acrylic', null), defineLine('Vintage', 'acrylic', null)],
   },
-  { name: 'Nocturna', aliases: ['Nocturna Models'], lines: [defineLine('N-Paint', 'acrylic', 17)] },
+  { name: 'Nocturna', aliases: ['Nocturna Models'], lines: [defineLine('N-Paint', 'acrylic', 18)] },
   {
     name: 'Huge Miniatures',
     aliases: ['Huge Minis'],

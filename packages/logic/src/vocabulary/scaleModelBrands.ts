@@ -6,7 +6,15 @@ export const SCALE_MODEL_BRANDS: readonly PaintBrand[] = [
     aliases: ['AK', 'AK Real Color'],
     codePattern: /\b(?:AK ?\d{3,5}|RC\d{3})\b/,
     lines: [
-      defineLine('3rd Gen', 'acrylic', 18, '3Gen', '3rd Generation', 'Standard (3rd Gen)'),
+      defineLine(
+        '3rd Gen',
+        'acrylic',
+        18,
+        '3Gen',
+        '3rd Generation',
+        'Standard (3rd Gen)',
+        'Intense (3rd Gen)',
+      ),
       defineLine('Quick Gen', 'contrast', 18),
       defineLine('Real Colors', 'lacquer', null),
       defineLine('Xtreme Metal', 'metallic', 30),

@@ -55,3 +55,10 @@ export function alignText(expectedKey: string, observedKey: string): number {
   }
   return scores[expectedKey.length] ?? 0;
 }
+
+/** Like a similarity, but over the observed characters only: 1 for any exact fragment of the name. */
+export function measureAgreement(expectedKey: string, observedKey: string): number {
+  const observedLength = observedKey.replaceAll(LINE_SEPARATOR, '').length;
+  const hiddenLength = Math.max(0, expectedKey.length - observedLength);
+  return (alignText(expectedKey, observedKey) + hiddenLength * TRUNCATION_PENALTY) / observedLength;
+}

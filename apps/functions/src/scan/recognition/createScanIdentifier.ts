@@ -3,7 +3,7 @@ import type { Catalog } from '../../catalog/catalog';
 import type { ScanIdentifier } from '../../dependencies';
 import { type Bitmap, decodeBitmap } from '../../vision/bitmap';
 import { readBarcodes } from '../../vision/readBarcodes';
-import { readTextLines } from '../../vision/readTextLines';
+import { readTextLines, rereadTextArea, type TextLine } from '../../vision/readTextLines';
 import { identifyPaint } from './identifyPaint';
 import { identifyTitle } from './identifyTitle';
 import { matchBarcode } from './matchBarcode';
@@ -17,9 +17,24 @@ import {
 
 const ISBN_PATTERN = /^97[89]\d{10}$/;
 
+/** With more lines than this, the first pass had no trouble finding text. */
+const MAX_REREAD_LINE_COUNT = 14;
+
 function isCertain(hypothesis: Hypothesis | undefined): boolean {
   const { name = 0, brand = 1, line = 1 } = hypothesis?.result.confidence ?? {};
   return Math.min(name, brand, line) >= CONFIDENCE_THRESHOLD;
+}
+
+/** Prefers the reading as a paint, unless only the reading as a title is confident. */
+function interpretLines(
+  catalog: Catalog,
+  lines: TextLine[],
+  bitmap: Bitmap,
+): Hypothesis | undefined {
+  const paint = identifyPaint(catalog, lines, bitmap);
+  if ((paint?.result.confidence.name ?? 0) >= CONFIDENCE_THRESHOLD) return paint;
+  const title = identifyTitle(catalog, lines);
+  return !paint || isCertain(title) ? title : paint;
 }
 
 async function identifyByText(
@@ -28,7 +43,13 @@ async function identifyByText(
   signal: AbortSignal,
 ): Promise<Hypothesis | undefined> {
   const lines = await readTextLines(bitmap, signal);
-  return identifyPaint(catalog, lines, bitmap) ?? identifyTitle(catalog, lines);
+  const hypothesis = interpretLines(catalog, lines, bitmap);
+  if (isCertain(hypothesis) || lines.length > MAX_REREAD_LINE_COUNT) return hypothesis;
+  return interpretLines(
+    catalog,
+    [...lines, ...(await rereadTextArea(bitmap, lines, signal))],
+    bitmap,
+  );
 }
 
 async function identifyBitmap(

@@ -1,89 +1,27 @@
-import { createNameKey } from '@shelfwyrm/logic';
-import { CONFIDENCE_THRESHOLD, type ProductFieldName, type ScanResult } from '@shelfwyrm/types';
+import type { ScanResult } from '@shelfwyrm/types';
 import type { Catalog } from '../../catalog/catalog';
 import { formatCapacity } from '../../catalog/catalogEntry';
 import type { Bitmap } from '../../vision/bitmap';
-import { measureCoverage } from '../../vision/ocr/textBox';
-import { alignText, LINE_SEPARATOR } from './alignText';
+import type { TextLine } from '../../vision/readTextLines';
 import { estimatePaintColor } from './estimatePaintColor';
 import { type PaintLabel, readPaintLabel } from './paintLabel';
-import { type PaintCandidate, rankPaints } from './rankPaints';
+import { rankPaints } from './rankPaints';
 import { CONFIDENCE, createResult, type Hypothesis, mergeResults } from './scanResults';
-import { listTextBlocks, type TextBlock } from './textBlocks';
+import { selectCatalogPaint } from './selectCatalogPaint';
+import { LEGIBLE_CONFIDENCE, listTextBlocks, type TextBlock } from './textBlocks';
 
-/** OCR confidence from which text is taken to be spelled as printed. */
-const LEGIBLE_CONFIDENCE = 0.95;
 const LEGIBLE_CAPACITY_CONFIDENCE = 0.85;
-const CLOSE_SIMILARITY = 0.7;
-/** Candidates within this score of the best one are indistinguishable from it. */
-const AMBIGUITY_MARGIN = 1.5;
-/** Alignment score from which a partly hidden name is still distinctive. */
-const DISTINCTIVE_NAME_SCORE = 7;
+const MIN_PROMINENCE_RATIO = 1.3;
+/** Longer text usually includes a translation or a slogan. */
+const MAX_RELIABLE_NAME_LENGTH = 24;
 
-/** Whether legible text at the matched position spells another name, as "Swamp Green" does for "Green". */
-function isContradicted({ entry, nameMatch }: PaintCandidate, blocks: TextBlock[]): boolean {
-  const block = blocks.find(({ lines }) =>
-    lines.some((line) =>
-      nameMatch?.phrase.lines.some(({ box }) => measureCoverage(line.box, box) > 0.6),
-    ),
-  );
-  if (!block || !nameMatch) return false;
-  const nameKey = createNameKey(entry.fields.name);
-  const blockKey = block.lines.map((line) => createNameKey(line.text)).join(LINE_SEPARATOR);
-  if (block.lines.every((line) => nameKey.includes(createNameKey(line.text)))) return false;
-  if (nameMatch.similarity === 1 && entry.fields.name.includes(' ')) return false;
+/** Words on both sides of the code are the ends of two names that run around the bottle. */
+function hasWrappedName({ lines, productCode }: PaintLabel): boolean {
   return (
-    block.confidence >= LEGIBLE_CONFIDENCE && alignText(nameKey, blockKey) < 0.75 * nameKey.length
-  );
-}
-
-function isAcceptable(candidate: PaintCandidate, label: PaintLabel, blocks: TextBlock[]): boolean {
-  if (candidate.hasCode) return true;
-  if (isContradicted(candidate, blocks)) return false;
-  const { similarity = 0, score = 0 } = candidate.nameMatch ?? {};
-  if (candidate.brandEvidence === 'none') return false;
-  if (candidate.hasConflict) return similarity >= CLOSE_SIMILARITY && !label.productCode;
-  if (candidate.brandEvidence === 'clear' || candidate.hasLine)
-    return similarity === 1 || score >= 3;
-  return similarity >= 0.5 && score >= 5;
-}
-
-function describeCandidate(best: PaintCandidate, candidates: PaintCandidate[]): ScanResult {
-  const { fields } = best.entry;
-  const rivals = candidates.filter(({ score }) => Math.abs(best.score - score) < AMBIGUITY_MARGIN);
-  const isAmbiguous = (fieldName: ProductFieldName): boolean =>
-    rivals.some(({ entry }) => {
-      const value = entry.fields[fieldName];
-      return value !== null && createNameKey(value) !== createNameKey(fields[fieldName] ?? '');
-    });
-
-  const { similarity = 0, score = 0 } = best.nameMatch ?? {};
-  const isIdentified =
-    (best.hasCode || similarity >= CLOSE_SIMILARITY || score >= DISTINCTIVE_NAME_SCORE) &&
-    (similarity === 1 || !isAmbiguous('name'));
-  const evidence = Math.min(1, similarity + (best.hasCode ? 0.7 : 0));
-  const [lowest, highest] = isIdentified
-    ? [CONFIDENCE_THRESHOLD, CONFIDENCE.certain]
-    : [CONFIDENCE.guess, CONFIDENCE.uncertain];
-  const nameConfidence = lowest + (highest - lowest) * evidence;
-  const describeField = (fieldName: ProductFieldName): ScanResult =>
-    createResult(
-      { [fieldName]: fields[fieldName] },
-      Math.min(
-        nameConfidence,
-        isAmbiguous(fieldName) || best.hasConflict ? CONFIDENCE.uncertain : CONFIDENCE.strong,
-      ),
-    );
-
-  const fieldNames: ProductFieldName[] = best.hasConflict
-    ? ['colorHex']
-    : ['colorHex', 'line', 'capacity', 'productCode'];
-  return mergeResults(
-    createResult(
-      { category: 'paint', name: fields.name, brand: fields.brand, colorName: fields.colorName },
-      nameConfidence,
-    ),
-    ...fieldNames.map(describeField),
+    productCode !== undefined &&
+    lines.some(
+      ({ text }) => text.split(productCode).filter((part) => /\p{L}/u.test(part)).length > 1,
+    )
   );
 }
 
@@ -95,20 +33,13 @@ function describeUnlistedPaint(
 ): ScanResult | undefined {
   const [block, nextBlock] = blocks;
   const nameBox = block?.lines[0]?.box;
-  if (!block || !nameBox) return undefined;
-  // A name on the same row as the code runs around the bottle, so only a part of it is visible.
-  const isWrapped = label.lines.some(
-    (line) =>
-      line.box === nameBox &&
-      label.productCode !== undefined &&
-      line.text.includes(label.productCode),
-  );
+  if (!block || !nameBox || hasWrappedName(label)) return undefined;
   const isReliable =
-    (label.brandMatch?.confidence ?? 0) >= CONFIDENCE_THRESHOLD &&
+    label.brandMatch?.isClear &&
     block.confidence >= LEGIBLE_CONFIDENCE &&
-    block.prominence > 1.3 * (nextBlock?.prominence ?? 0) &&
+    block.prominence > MIN_PROMINENCE_RATIO * (nextBlock?.prominence ?? 0) &&
     block.text.includes(' ') &&
-    !isWrapped;
+    block.text.length <= MAX_RELIABLE_NAME_LENGTH;
   return mergeResults(
     createResult(
       { name: block.text, colorName: block.text },
@@ -122,44 +53,51 @@ function describeUnlistedPaint(
 function describeDefaults({ brandMatch }: PaintLabel): ScanResult {
   const line = brandMatch?.line;
   const capacity = line?.capacityMl ? formatCapacity(line.capacityMl) : null;
-  return createResult(
-    { category: 'paint', brand: brandMatch?.brand.name, line: line?.name, capacity },
-    Math.min(CONFIDENCE.uncertain, brandMatch?.confidence ?? 1),
+  return mergeResults(
+    createResult({ category: 'paint' }, CONFIDENCE.uncertain),
+    createResult(
+      { brand: brandMatch?.brand.name, line: line?.name, capacity },
+      brandMatch?.isClear ? CONFIDENCE.uncertain : CONFIDENCE.guess,
+    ),
   );
 }
 
 /** The values that are printed legibly. They override the catalog's. */
-function describePrintedFields({ brandMatch, capacity }: PaintLabel): ScanResult {
-  return mergeResults(
-    brandMatch && brandMatch.confidence >= CONFIDENCE_THRESHOLD
-      ? createResult(
-          { category: 'paint', brand: brandMatch.brand.name, line: brandMatch.line?.name },
-          brandMatch.confidence,
-        )
-      : undefined,
-    capacity && capacity.confidence >= LEGIBLE_CAPACITY_CONFIDENCE
-      ? createResult({ capacity: capacity.text }, CONFIDENCE.strong)
-      : undefined,
+function describePrintedFields({ brandMatch, capacity, productCode }: PaintLabel): ScanResult {
+  const isCapacityLegible = capacity && capacity.confidence >= LEGIBLE_CAPACITY_CONFIDENCE;
+  return createResult(
+    {
+      ...(brandMatch?.isClear && {
+        category: 'paint',
+        brand: brandMatch.brand.name,
+        line: brandMatch.line?.name,
+      }),
+      capacity: isCapacityLegible ? capacity.text : null,
+      productCode,
+    },
+    CONFIDENCE.strong,
   );
 }
 
 /** Reads `lines` as a paint label. Returns `undefined` if nothing suggests a paint. */
 export function identifyPaint(
   catalog: Catalog,
-  lines: PaintLabel['lines'],
+  lines: TextLine[],
   bitmap: Bitmap,
 ): Hypothesis | undefined {
   const label = readPaintLabel(lines);
+  if (label.isBox) return undefined;
+  const { brandMatch } = label;
   const blocks = listTextBlocks(label.nameLines);
   const candidates = rankPaints(catalog, label);
-  const match = candidates.find((candidate) => isAcceptable(candidate, label, blocks));
-  const isBrandClear = (label.brandMatch?.confidence ?? 0) >= CONFIDENCE_THRESHOLD;
-  if (!match && !isBrandClear && !label.hasPaintWord && !label.capacity) return undefined;
+  const catalogResult = selectCatalogPaint(candidates, label, blocks);
+  const hasPaintLine = brandMatch?.isClear && (brandMatch.line ?? label.productCode) !== undefined;
+  if (!catalogResult && !hasPaintLine && !label.hasPaintContext) return undefined;
 
+  const isOtherBrand = catalogResult && catalogResult.fields.brand !== brandMatch?.brand.name;
   const result = mergeResults(
-    describeDefaults(label),
-    createResult({ productCode: label.productCode }, CONFIDENCE.strong),
-    match ? describeCandidate(match, candidates) : describeUnlistedPaint(label, blocks, bitmap),
+    isOtherBrand ? undefined : describeDefaults(label),
+    catalogResult ?? describeUnlistedPaint(label, blocks, bitmap),
     describePrintedFields(label),
   );
   return { result, candidates: candidates.map(({ entry }) => entry) };

@@ -4,10 +4,12 @@ import type { CatalogEntry } from '../../catalog/catalogEntry';
 import type { TextLine } from '../../vision/readTextLines';
 import { listPhrases, matchPhrase, type PhraseMatch } from './phrases';
 import { CONFIDENCE, createResult, type Hypothesis, mergeResults } from './scanResults';
-import { getMaxHeight, listTextBlocks } from './textBlocks';
+import { getMaxTextSize, listTextBlocks } from './textBlocks';
 
 const CANDIDATE_LIMIT = 80;
 const MIN_CANDIDATE_SIMILARITY = 0.5;
+/** Below this score only an exact reading counts: noise resembles some short title. */
+const MIN_INEXACT_SCORE = 4;
 const MIN_ACCEPTED_SIMILARITY = 0.7;
 /** Share of the most prominent text's length that a match must be worth. */
 const MIN_TITLE_COVERAGE = 0.7;
@@ -21,7 +23,7 @@ interface TitleCandidate extends PhraseMatch {
   weight: number;
 }
 
-function rankTitles(catalog: Catalog, lines: TextLine[], titleHeight: number): TitleCandidate[] {
+function rankTitles(catalog: Catalog, lines: TextLine[], titleSize: number): TitleCandidate[] {
   const phrases = listPhrases(lines);
   return catalog
     .findByName(
@@ -30,9 +32,13 @@ function rankTitles(catalog: Catalog, lines: TextLine[], titleHeight: number): T
     )
     .flatMap((entry) => {
       const match = matchPhrase(entry.fields.name, phrases);
-      if (!match || match.similarity < MIN_CANDIDATE_SIMILARITY) return [];
-      const relativeHeight = Math.min(1, getMaxHeight(match.phrase.lines) / titleHeight);
-      return { ...match, entry, weight: match.score * relativeHeight };
+      if (
+        !match ||
+        match.similarity < (match.score < MIN_INEXACT_SCORE ? 1 : MIN_CANDIDATE_SIMILARITY)
+      )
+        return [];
+      const relativeSize = Math.min(1, getMaxTextSize(match.phrase.lines) / titleSize);
+      return { ...match, entry, weight: match.score * relativeSize };
     })
     .sort(
       (first, second) =>
@@ -44,7 +50,7 @@ function rankTitles(catalog: Catalog, lines: TextLine[], titleHeight: number): T
 export function identifyTitle(catalog: Catalog, lines: TextLine[]): Hypothesis | undefined {
   const [titleBlock] = listTextBlocks(lines);
   if (!titleBlock) return undefined;
-  const rankedTitles = rankTitles(catalog, lines, getMaxHeight(titleBlock.lines));
+  const rankedTitles = rankTitles(catalog, lines, getMaxTextSize(titleBlock.lines));
   const candidates = rankedTitles.map(({ entry }) => entry);
   const titleLength = createNameKey(titleBlock.text).length;
   const match = rankedTitles.find(
@@ -64,9 +70,12 @@ export function identifyTitle(catalog: Catalog, lines: TextLine[]): Hypothesis |
   const { fields, popularity } = match.entry;
   const isIdentified =
     match.similarity >= 0.9 &&
+    match.weight >= 0.7 * match.score &&
     match.weight >= 0.9 * titleLength &&
     (match.score >= DISTINCTIVE_TITLE_SCORE || popularity >= WELL_KNOWN_POPULARITY);
-  const nameConfidence = isIdentified ? CONFIDENCE.likely : CONFIDENCE.uncertain;
+  // The name of a game system is on the cover of each of its products.
+  const isSystemName = catalog.entries.some((entry) => entry.fields.system === fields.name);
+  const nameConfidence = isIdentified && !isSystemName ? CONFIDENCE.likely : CONFIDENCE.uncertain;
   const hasHomonym = rankedTitles.some(
     ({ entry, weight }) => weight === match.weight && entry !== match.entry,
   );

@@ -7,21 +7,21 @@ import {
 } from '@shelfwyrm/logic';
 import type { TextLine } from '../../vision/readTextLines';
 import { listPhrases, matchPhrase, type Phrase, type PhraseMatch } from './phrases';
-import { CONFIDENCE } from './scanResults';
-import { getMaxHeight } from './textBlocks';
+import { getMaxTextSize } from './textBlocks';
 
 const MAX_TERM_WORD_COUNT = 3;
 /** A line with more words is a sentence, where a brand's name can be an ordinary word. */
 const MAX_SPLIT_WORD_COUNT = 7;
-const CLEAR_SIMILARITY = 0.72;
+const CLEAR_SIMILARITY = 0.7;
 const PARTIAL_SIMILARITY = 0.42;
-/** A shorter match can occur by chance in unrelated text. */
-const DISTINCTIVE_SCORE = 5;
+/** Six characters of a seven-character name. A weaker match occurs by chance in unrelated text. */
+const DISTINCTIVE_SCORE = 4.6;
 const MIN_PARTIAL_SCORE = 3;
 
 export interface BrandMatch {
   brand: PaintBrand;
-  confidence: number;
+  /** `false` for a fragment or a short name, which needs other evidence. */
+  isClear: boolean;
   line: PaintLine | undefined;
   /** The text that names the brand or one of its lines. */
   terms: string[];
@@ -43,17 +43,22 @@ export function listTermPhrases(lines: TextLine[]): Phrase[] {
 }
 
 function matchTerms(
-  terms: string[],
+  terms: readonly string[],
   phrases: Phrase[],
   minSimilarity: number,
 ): PhraseMatch | undefined {
-  return terms
-    .flatMap((term) => matchPhrase(term, phrases) ?? [])
-    .filter(
-      ({ score, similarity }) =>
-        similarity === 1 || (similarity >= minSimilarity && score >= MIN_PARTIAL_SCORE),
-    )
-    .sort((first, second) => weighMatch(second) - weighMatch(first))[0];
+  return selectBestMatch(
+    terms
+      .flatMap((term) => matchPhrase(term, phrases) ?? [])
+      .filter(
+        ({ score, similarity }) =>
+          similarity === 1 || (similarity >= minSimilarity && score >= MIN_PARTIAL_SCORE),
+      ),
+  );
+}
+
+function selectBestMatch(matches: (PhraseMatch | undefined)[]): PhraseMatch | undefined {
+  return matches.toSorted((first, second) => weighMatch(second) - weighMatch(first))[0];
 }
 
 function weighMatch(match: PhraseMatch | undefined): number {
@@ -61,9 +66,7 @@ function weighMatch(match: PhraseMatch | undefined): number {
 }
 
 function isDistinctive(match: PhraseMatch | undefined): boolean {
-  return (
-    match !== undefined && match.similarity >= CLEAR_SIMILARITY && match.score >= DISTINCTIVE_SCORE
-  );
+  return match !== undefined && match.score * match.similarity >= DISTINCTIVE_SCORE;
 }
 
 export function hasTerm(term: string, phrases: Phrase[]): boolean {
@@ -82,7 +85,7 @@ function matchLines(brand: PaintBrand, phrases: Phrase[]): PaintLine[] {
     return {
       line,
       isSpecific: baseLine !== undefined,
-      weight: weighMatch(match) * getMaxHeight(match.phrase.lines),
+      weight: weighMatch(match) * getMaxTextSize(match.phrase.lines),
     };
   });
   return matches
@@ -96,8 +99,12 @@ function matchLines(brand: PaintBrand, phrases: Phrase[]): PaintLine[] {
 /** Finds the paint brand whose name, trademarks and code format best fit `phrases`. */
 export function matchPaintBrand(phrases: Phrase[], labelText: string): BrandMatch | undefined {
   const [bestMatch] = PAINT_BRANDS.map((brand) => {
-    const nameMatch = matchTerms(listSpellings(brand), phrases, PARTIAL_SIMILARITY);
-    const trademarkMatch = matchTerms([...(brand.trademarks ?? [])], phrases, CLEAR_SIMILARITY);
+    // A part of an alias is no evidence: "Warhammer" is on far more boxes than paints.
+    const nameMatch = selectBestMatch([
+      matchTerms([brand.name], phrases, PARTIAL_SIMILARITY),
+      matchTerms(brand.aliases, phrases, CLEAR_SIMILARITY),
+    ]);
+    const trademarkMatch = matchTerms(brand.trademarks ?? [], phrases, CLEAR_SIMILARITY);
     const hasCode = nameMatch !== undefined && (brand.codePattern?.test(labelText) ?? false);
     return {
       brand,
@@ -112,7 +119,7 @@ export function matchPaintBrand(phrases: Phrase[], labelText: string): BrandMatc
   const lines = matchLines(brand, phrases);
   return {
     brand,
-    confidence: isClear ? CONFIDENCE.strong : CONFIDENCE.guess,
+    isClear,
     line: brand.lines.length === 1 ? brand.lines[0] : lines[0],
     terms: [...[brand, ...lines.slice(0, 1)].flatMap(listSpellings), ...(brand.trademarks ?? [])],
   };

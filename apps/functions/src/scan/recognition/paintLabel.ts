@@ -12,6 +12,8 @@ const PAINT_WORD_PATTERN = /acryl|acrilic|paint|enamel|lacquer|airbrush|shakewel
 /** A whole line, as a name key, that describes a paint without naming it. */
 const DESCRIPTOR_PATTERN =
   /^(.?crylics?|colou?rs?|paints?|miniatures?|hobby|water|based|non|toxic|shake|well|before|use|washes|effects|metallics|net|tm|av|by|the|one|www\w+|madein\w+)+$/;
+/** Paint makers also sell kits and games, whose boxes carry the same logo. */
+const BOX_WORD_PATTERN = /citadelminiature|unpainted|assembly|players|modelkit|boardgame|cardgame/;
 const MIN_TERM_SIMILARITY = 0.42;
 
 /** What a paint's label says, before any catalog lookup. */
@@ -21,7 +23,9 @@ export interface PaintLabel {
   brandMatch: BrandMatch | undefined;
   productCode: string | undefined;
   capacity: { text: string; confidence: number } | undefined;
-  hasPaintWord: boolean;
+  /** The label has a capacity or a word such as "acrylic". */
+  hasPaintContext: boolean;
+  isBox: boolean;
   /** `lines` without the brand, line, code, capacity and descriptors. */
   nameLines: TextLine[];
 }
@@ -79,13 +83,16 @@ export function readPaintLabel(textLines: TextLine[]): PaintLabel {
   const labelText = lines.map((line) => line.text).join('\n');
   const termPhrases = listTermPhrases(lines);
   const brandMatch = matchPaintBrand(termPhrases, labelText);
+  const labelKey = createNameKey(labelText);
+  const capacity = readCapacity(lines);
   return {
     lines,
     termPhrases,
     brandMatch,
     productCode: brandMatch?.brand.codePattern?.exec(labelText)?.[0],
-    capacity: readCapacity(lines),
-    hasPaintWord: PAINT_WORD_PATTERN.test(createNameKey(labelText)),
+    capacity,
+    hasPaintContext: capacity !== undefined || PAINT_WORD_PATTERN.test(labelKey),
+    isBox: capacity === undefined && BOX_WORD_PATTERN.test(labelKey),
     nameLines: listNameLines(lines, brandMatch),
   };
 }

@@ -1,10 +1,11 @@
 import { createNameKey } from '@shelfwyrm/logic';
-import { type TextBox, toBoxPoint } from '../../vision/ocr/textBox';
+import { toBoxPoint } from '../../vision/ocr/textBox';
 import type { TextLine } from '../../vision/readTextLines';
 import { alignText, LINE_SEPARATOR } from './alignText';
 
 const MAX_PHRASE_LINE_COUNT = 4;
 const MAX_PHRASE_COUNT = 400;
+const MIN_SIZE_RATIO = 0.25;
 
 /** One line, or several adjacent lines in reading order. */
 export interface Phrase {
@@ -20,10 +21,21 @@ export interface PhraseMatch {
   similarity: number;
 }
 
-/** Whether `next` continues `box` on the same row or on the row below. */
-export function isContinuation(box: TextBox, next: TextBox, minHeightRatio: number): boolean {
-  const heightRatio = Math.min(box.height, next.height) / Math.max(box.height, next.height);
-  if (heightRatio < minHeightRatio || Math.cos(box.angle - next.angle) < 0.85) return false;
+/**
+ * Estimates the type size of `line` in pixels. The character pitch has more weight than the box
+ * height, which the detector overstates for small text.
+ */
+export function estimateTextSize({ box, text }: TextLine): number {
+  const characterPitch = box.width / (text.length + 1);
+  return Math.cbrt(characterPitch ** 2 * box.height);
+}
+
+/** Whether `nextLine` continues `line` on the same row or on the row below. */
+export function isContinuation(line: TextLine, nextLine: TextLine, minSizeRatio: number): boolean {
+  const [box, next] = [line.box, nextLine.box];
+  const sizeRatio = estimateTextSize(line) / estimateTextSize(nextLine);
+  if (Math.min(sizeRatio, 1 / sizeRatio) < minSizeRatio || Math.cos(box.angle - next.angle) < 0.85)
+    return false;
   const { x, y } = toBoxPoint(box, next.center);
   const meanHeight = (box.height + next.height) / 2;
   const horizontalGap = Math.abs(x) - (box.width + next.width) / 2;
@@ -48,7 +60,7 @@ export function listPhrases(lines: TextLine[]): Phrase[] {
       break;
     for (const next of keyedLines) {
       const key = phrase.key + LINE_SEPARATOR + next.key;
-      if (!seenKeys.has(key) && isContinuation(lastLine.box, next.line.box, 0.3)) {
+      if (!seenKeys.has(key) && isContinuation(lastLine, next.line, MIN_SIZE_RATIO)) {
         seenKeys.add(key);
         phrases.push({ lines: [...phrase.lines, next.line], key });
       }

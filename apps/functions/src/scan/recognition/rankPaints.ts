@@ -1,4 +1,4 @@
-import { CONFIDENCE_THRESHOLD } from '@shelfwyrm/types';
+import { findPaintBrand } from '@shelfwyrm/logic';
 import { type Catalog, createProductCodeKey } from '../../catalog/catalog';
 import type { CatalogEntry } from '../../catalog/catalogEntry';
 import { hasTerm } from './matchPaintBrand';
@@ -40,10 +40,17 @@ function listProductCodes(label: PaintLabel): string[] {
     );
 }
 
+/** Orders equal matches by the vocabulary, which lists the common lines of a brand first. */
+function getLineRank({ fields }: CatalogEntry): number {
+  const lines = findPaintBrand(fields.brand ?? '')?.lines ?? [];
+  const lineIndex = lines.findIndex(({ name }) => name === fields.line);
+  return lineIndex < 0 ? lines.length : lineIndex;
+}
+
 /** Scores the catalog paints that `label` could show, best first. */
 export function rankPaints(catalog: Catalog, label: PaintLabel): PaintCandidate[] {
   const { brandMatch, termPhrases } = label;
-  const isBrandClear = (brandMatch?.confidence ?? 0) >= CONFIDENCE_THRESHOLD;
+  const isBrandClear = brandMatch?.isClear ?? false;
   const isLabelBrand = (entry: CatalogEntry): boolean =>
     entry.fields.brand === brandMatch?.brand.name;
   const isPaint = (entry: CatalogEntry): boolean => entry.fields.category === 'paint';
@@ -85,7 +92,7 @@ export function rankPaints(catalog: Catalog, label: PaintLabel): PaintCandidate[
       const labelLine = isLabelBrand(entry) ? brandMatch?.line : undefined;
       const hasLine = labelLine
         ? labelLine.name === line
-        : brandEvidence !== 'none' && line !== null && hasTerm(line, termPhrases);
+        : line !== null && hasTerm(line, termPhrases);
       const hasConflict =
         !hasCode &&
         ((labelLine !== undefined && !hasLine) ||
@@ -101,5 +108,8 @@ export function rankPaints(catalog: Catalog, label: PaintLabel): PaintCandidate[
       return { entry, nameMatch, brandEvidence, hasCode, hasLine, hasConflict, score };
     })
     .filter(({ hasCode, nameMatch }) => hasCode || (nameMatch?.similarity ?? 0) >= 0.2)
-    .sort((first, second) => second.score - first.score);
+    .sort(
+      (first, second) =>
+        second.score - first.score || getLineRank(first.entry) - getLineRank(second.entry),
+    );
 }

@@ -1,10 +1,12 @@
 import { LIMITS } from '@shelfwyrm/types';
 import { toBoxPoint } from '../../vision/ocr/textBox';
 import { removeOverlappingLines, type TextLine } from '../../vision/readTextLines';
-import { isContinuation } from './phrases';
+import { estimateTextSize, isContinuation } from './phrases';
 
+/** OCR confidence from which text is taken to be spelled as printed. */
+export const LEGIBLE_CONFIDENCE = 0.95;
 const MIN_LINE_CONFIDENCE = 0.75;
-const MIN_HEIGHT_RATIO = 0.66;
+const MIN_SIZE_RATIO = 0.68;
 const MAX_BLOCK_LINE_COUNT = 3;
 /** Longer text is no more likely to be a name. */
 const TYPICAL_NAME_LENGTH = 12;
@@ -43,12 +45,12 @@ function createTextBlock(lines: TextLine[]): TextBlock {
     lines,
     text,
     confidence,
-    prominence: getMaxHeight(lines) * lengthFactor * confidence ** 3,
+    prominence: getMaxTextSize(lines) * lengthFactor * confidence ** 3,
   };
 }
 
-export function getMaxHeight(lines: TextLine[]): number {
-  return Math.max(0, ...lines.map((line) => line.box.height));
+export function getMaxTextSize(lines: TextLine[]): number {
+  return Math.max(0, ...lines.map(estimateTextSize));
 }
 
 /** Groups the legible words of `lines` into blocks, most prominent first. */
@@ -56,17 +58,18 @@ export function listTextBlocks(lines: TextLine[]): TextBlock[] {
   const remainingLines = new Set(
     removeOverlappingLines(lines)
       .filter((line) => line.confidence >= MIN_LINE_CONFIDENCE && /\p{L}{2}/u.test(line.text))
-      .sort((first, second) => second.box.height - first.box.height),
+      .sort((first, second) => estimateTextSize(second) - estimateTextSize(first)),
   );
+
   const blocks: TextBlock[] = [];
   for (const seedLine of remainingLines) {
     remainingLines.delete(seedLine);
     const blockLines = [seedLine];
-    for (const { box } of blockLines) {
+    for (const blockLine of blockLines) {
       for (const line of remainingLines) {
         const isAdjacent =
-          isContinuation(box, line.box, MIN_HEIGHT_RATIO) ||
-          isContinuation(line.box, box, MIN_HEIGHT_RATIO);
+          isContinuation(blockLine, line, MIN_SIZE_RATIO) ||
+          isContinuation(line, blockLine, MIN_SIZE_RATIO);
         if (isAdjacent && blockLines.length < MAX_BLOCK_LINE_COUNT) {
           remainingLines.delete(line);
           blockLines.push(line);

@@ -1,7 +1,7 @@
-import { type Bitmap, CHANNEL_COUNT, type Rectangle, resizeBitmap } from '../bitmap';
+import { type Bitmap, CHANNEL_COUNT, type Rectangle, transformBitmap } from '../bitmap';
 import { fitTextBox } from './fitTextBox';
 import type { OcrModels, PlanarImage } from './ocrModels';
-import type { TextBox } from './textBox';
+import type { Point, TextBox } from './textBox';
 
 const MODEL_STRIDE = 32;
 const PLANE_STATISTICS = [
@@ -12,6 +12,8 @@ const PLANE_STATISTICS = [
 const MIN_PIXEL_PROBABILITY = 0.3;
 const MIN_REGION_PROBABILITY = 0.55;
 const MIN_REGION_PIXEL_COUNT = 14;
+/** Sideways text near the edge of a bottle is foreshortened; this restores its height. */
+const SIDEWAYS_STRETCH = 1.6;
 
 function toPlanarImage({ data: pixels, width, height }: Bitmap): PlanarImage {
   const pixelCount = width * height;
@@ -59,23 +61,39 @@ function roundToStride(length: number): number {
   return Math.max(1, Math.round(length / MODEL_STRIDE)) * MODEL_STRIDE;
 }
 
-/** Detects text in the `source` rectangle of `bitmap`, scaled to `longSide` pixels. */
+export interface DetectionView {
+  source: Rectangle;
+  /** `source` is scaled so that its longer side has this many pixels. */
+  longSide: number;
+  /** Rotates the view a quarter turn, since the detector misses much sideways text. */
+  isSideways?: boolean;
+}
+
+/** Returns the text boxes found in one view of `bitmap`, in the coordinates of `bitmap`. */
 export async function detectTextBoxes(
   models: OcrModels,
   bitmap: Bitmap,
-  source: Rectangle,
-  longSide: number,
+  { source, longSide, isSideways }: DetectionView,
 ): Promise<TextBox[]> {
   const pixelSize = Math.max(source.width, source.height) / longSide;
-  const width = roundToStride(source.width / pixelSize);
+  const stretch = isSideways ? SIDEWAYS_STRETCH : 1;
+  const width = roundToStride((stretch * source.width) / pixelSize);
   const height = roundToStride(source.height / pixelSize);
-  const input = toPlanarImage(await resizeBitmap(bitmap, source, width, height));
-  const { data: probabilities } = await models.runDetection(input);
-  return extractRegions(probabilities, width).map((region) => {
-    const points = region.map((index) => ({
-      x: source.left + (((index % width) + 0.5) * source.width) / width,
-      y: source.top + ((Math.floor(index / width) + 0.5) * source.height) / height,
-    }));
-    return fitTextBox(points, pixelSize);
-  });
+  const resized = await transformBitmap(bitmap, (image) =>
+    image.extract(source).resize(width, height, { fit: 'fill' }),
+  );
+  const view = isSideways ? await transformBitmap(resized, (image) => image.rotate(90)) : resized;
+  const { data: probabilities } = await models.runDetection(toPlanarImage(view));
+
+  const toSourcePoint = (pixelIndex: number): Point => {
+    const column = (pixelIndex % view.width) + 0.5;
+    const row = Math.floor(pixelIndex / view.width) + 0.5;
+    return {
+      x: source.left + ((isSideways ? row : column) * source.width) / width,
+      y: source.top + ((isSideways ? height - column : row) * source.height) / height,
+    };
+  };
+  return extractRegions(probabilities, view.width).map((region) =>
+    fitTextBox(region.map(toSourcePoint), pixelSize / Math.sqrt(stretch)),
+  );
 }

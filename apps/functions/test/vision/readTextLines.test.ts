@@ -1,0 +1,54 @@
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+import { decodeBitmap } from '../../src/vision/bitmap';
+import { fitTextBox } from '../../src/vision/ocr/fitTextBox';
+import { readTextLines, removeOverlappingLines } from '../../src/vision/readTextLines';
+import { createCanvas, renderLabel } from './renderLabel';
+
+async function readImage(image: Buffer) {
+  return removeOverlappingLines(await readTextLines(await decodeBitmap(image)));
+}
+
+describe('readTextLines', () => {
+  it('returns the position and size of display type and small print', async () => {
+    const lines = await readImage(
+      await renderLabel([
+        ['EMBER', 150],
+        ['Expansion', 18],
+      ]),
+    );
+    const [title, subtitle] = lines.sort(
+      (first, second) => first.box.center.y - second.box.center.y,
+    );
+    expect(lines.map(({ text }) => text)).toEqual(['EMBER', 'Expansion']);
+    expect(title.confidence).toBeGreaterThan(0.9);
+    expect(title.box.height).toBeGreaterThan(2 * subtitle.box.height);
+    expect(Math.abs(title.box.center.x - 320)).toBeLessThan(15);
+  });
+
+  it.each([25, 90, 180, 270])('reads text rotated by %i degrees', async (degrees) => {
+    const label = await renderLabel([['Lighthouse', 56]]);
+    const lines = await readImage(
+      await sharp(label).rotate(degrees, { background: 'white' }).toBuffer(),
+    );
+    expect(lines.map(({ text }) => text)).toEqual(['Lighthouse']);
+    expect(Math.cos(lines[0].box.angle - (degrees * Math.PI) / 180)).toBeGreaterThan(0.99);
+  });
+
+  it.each([
+    [1, 1],
+    [3000, 2],
+  ])('finds no text in a blank %i by %i image', async (width, height) => {
+    expect(await readImage(await createCanvas(width, height).png().toBuffer())).toEqual([]);
+  });
+});
+
+describe('fitTextBox', () => {
+  it('recovers the curvature of a bent line', () => {
+    const points = Array.from({ length: 201 * 8 }, (_, index) => {
+      const x = (index % 201) - 100;
+      return { x, y: 0.002 * x * x + Math.floor(index / 201) };
+    });
+    expect(fitTextBox(points, 1).curvature).toBeCloseTo(0.002, 4);
+  });
+});
