@@ -53,11 +53,9 @@ describe('camera', () => {
 
 describe('photoPicker', () => {
   it('returns at most maxCount URIs', async () => {
-    jest
-      .mocked(launchImageLibrary)
-      .mockResolvedValue({
-        assets: [{ uri: 'file:///a' }, {}, { uri: 'file:///b' }, { uri: 'file:///c' }],
-      });
+    jest.mocked(launchImageLibrary).mockResolvedValue({
+      assets: [{ uri: 'file:///a' }, {}, { uri: 'file:///b' }, { uri: 'file:///c' }],
+    });
     expect(await photoPicker.pickPhotos('library', 2)).toEqual(['file:///a', 'file:///b']);
     expect(launchImageLibrary).toHaveBeenCalledWith({ mediaType: 'photo', selectionLimit: 2 });
   });

@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createGoogleIdToken, TEST_ACCOUNTS_BY_ID } from '../../../../dev/accounts';
 import { testGoogleSignIn } from '../../../../dev/native/testLogin';
 import { TestLoginChooser } from '../../../../dev/native/TestLoginChooser';
@@ -9,7 +9,7 @@ it.each([
 ])('resolves getIdToken and closes the chooser when %s is pressed', async (name, expectedToken) => {
   const idToken = testGoogleSignIn.getIdToken();
   render(<TestLoginChooser />);
-  await userEvent.press(screen.getByRole('button', { name }));
+  fireEvent.press(screen.getByRole('button', { name }));
   expect(await idToken).toBe(expectedToken);
   expect(screen.queryByRole('button')).toBeNull();
 });
