@@ -1,7 +1,8 @@
 rules_version = '2';
 
 // Validation mirrors the zod schemas in packages/types. A path with no rule is denied.
-// One write may evaluate 1,000 expressions, so item validation binds each value once.
+// A missing key or a method call on the wrong type is an error, which also denies the request.
+// One write may evaluate 1,000 expressions; test/rules writes the largest item to check that.
 service cloud.firestore {
   match /databases/{database}/documents {
     // Access
@@ -34,8 +35,9 @@ service cloud.firestore {
       return data.size() == keys.size() && data.keys().hasOnly(keys);
     }
 
+    // size() counts UTF-16 code units, whereas zod and regular expressions count code points.
     function isText(value, maxLength) {
-      return value is string && value.size() <= maxLength;
+      return value.replace('(?s).', 'x').size() <= maxLength;
     }
 
     function isRequiredText(value, maxLength) {
@@ -43,7 +45,7 @@ service cloud.firestore {
     }
 
     function isOptionalName(value) {
-      return value == null || (value is string && value.size() <= 300);
+      return value == null || isText(value, 300);
     }
 
     function isCount(value, maxValue) {

@@ -1,3 +1,4 @@
+import { FirebaseError } from 'firebase/app';
 import {
   collection,
   doc,
@@ -25,6 +26,8 @@ import type { Remote, RemoteCollection, RemoteListener, RemotePage } from './rem
 const PAGE_SIZE = 2_500;
 const MAX_IN_FILTER_VALUES = 30;
 const MAX_LISTENER_DOCUMENTS = 2_500;
+/** Failures that one document can cause, and that a retry of the same transaction would repeat. */
+const DENIAL_CODES = ['permission-denied', 'invalid-argument'];
 
 function buildChangesQuery(reference: CollectionReference, updatedSince: number): Query {
   return query(
@@ -96,9 +99,8 @@ function createRemoteCollection(reference: CollectionReference): RemoteCollectio
         );
         return 'committed';
       } catch (error) {
-        const appError = convertFirebaseError(error);
-        if (appError.code === 'permission_denied') return 'denied';
-        throw appError;
+        if (error instanceof FirebaseError && DENIAL_CODES.includes(error.code)) return 'denied';
+        throw convertFirebaseError(error);
       }
     },
     async readDocuments(ids) {

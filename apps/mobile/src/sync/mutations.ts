@@ -15,14 +15,30 @@ import { createPendingRow } from './rows';
 import type { CollectionContext } from './syncContext';
 import type { Inventory } from './types';
 
+const SURROGATE_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+
 const itemDraftSchema = itemContentSchema.extend({ id: idSchema });
 const armyDraftSchema = armyContentSchema.extend({ id: idSchema });
 
 type Mutations = Pick<Inventory, 'saveItems' | 'deleteItems' | 'saveArmies' | 'deleteArmies'>;
 
+/** Firestore stores UTF-8, which cannot encode an unpaired surrogate such as half of an emoji. */
+function replaceUnpairedSurrogates<Draft extends object>(draft: Draft): Draft {
+  const replacements: Record<string, string> = {};
+  for (const fieldName in draft) {
+    const value = draft[fieldName];
+    if (typeof value !== 'string') continue;
+    const text = value.replace(SURROGATE_PATTERN, (match) =>
+      match.length === 2 ? match : '\uFFFD',
+    );
+    if (text !== value) replacements[fieldName] = text;
+  }
+  return Object.assign(draft, replacements);
+}
+
 function parseDraft<Draft extends { id: string }>(schema: z.ZodType<Draft>, draft: Draft): Draft {
   const result = schema.safeParse(draft);
-  if (result.success) return result.data;
+  if (result.success) return replaceUnpairedSurrogates(result.data);
   throw new AppError(
     'invalid_request',
     `Invalid draft: id=${draft.id} ${z.prettifyError(result.error)}`,
