@@ -66,8 +66,8 @@ export const itemContentSchema = z.object({
   openedOn: calendarDateSchema.nullable(),
   /** Per unit, in minor units of `currencyCode`. 0 is a gift. */
   pricePaidCents: z
-    .int()
-    .min(0, 'Enter 0 or more')
+    .int('Enter a price of 0 or more')
+    .min(0, 'Enter a price of 0 or more')
     .max(LIMITS.pricePaidCents, 'Enter a smaller price')
     .nullable(),
   currencyCode: currencyCodeSchema.nullable(),

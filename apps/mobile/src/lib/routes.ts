@@ -1,9 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Category, Identification } from '@shelfwyrm/types';
+import type { Identification, ItemContent } from '@shelfwyrm/types';
 
 export type ItemEditorParams =
-  | { mode: 'create'; category?: Category; armyId?: string }
+  | { mode: 'create'; fields?: Partial<ItemContent> }
   | { mode: 'edit' | 'duplicate'; itemId: string }
   | { mode: 'scan'; photoUri: string; identification: Identification };
 

@@ -1,5 +1,5 @@
+import { SPACING } from '@shelfwyrm/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Chip } from '../Chip';
 import { Row } from '../Stack';
 import { Field } from './Field';
@@ -14,7 +14,13 @@ export function ChipField<Value extends string>({
 }: SelectFieldProps<Value>): ReactNode {
   return (
     <Field {...fieldProps}>
-      <Row wrap role="radiogroup" aria-label={fieldProps.label} style={styles.chips}>
+      <Row
+        wrap
+        gap="none"
+        role="radiogroup"
+        aria-label={fieldProps.label}
+        style={{ columnGap: SPACING.sm }}
+      >
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -27,6 +33,3 @@ export function ChipField<Value extends string>({
     </Field>
   );
 }
-
-// A chip's touch target already supplies the vertical spacing.
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -37,7 +37,7 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
       <Sheet title={fieldProps.label} onClose={close}>
         <DatePicker
           mode="single"
-          date={value}
+          date={value ?? undefined}
           onChange={({ date }) => selectDate(new Date(Number(date)))}
           components={CALENDAR_ICONS}
           styles={calendarStyles}

@@ -1,0 +1,25 @@
+import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
+import type { NetworkMonitor } from '@/platform/types';
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { retry: false },
+      // A mutation fails at once while offline instead of running unexpectedly on reconnect.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/**
+ * Reports connectivity to TanStack Query and Firestore. Neither detects it in React Native, and
+ * Firestore would otherwise wait out its backoff after a reconnect.
+ */
+export function bindConnectivity(network: NetworkMonitor, firestore: Firestore): () => void {
+  onlineManager.setOnline(network.isOnline());
+  return network.subscribe(() => {
+    onlineManager.setOnline(network.isOnline());
+    void (network.isOnline() ? enableNetwork(firestore) : disableNetwork(firestore));
+  });
+}

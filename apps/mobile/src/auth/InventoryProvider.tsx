@@ -1,0 +1,43 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useBackend } from '@/api/BackendContext';
+import { usePlatform } from '@/platform/PlatformContext';
+import { showErrorToast } from '@/state/toastStore';
+import { createInventory } from '@/sync/createInventory';
+import { createPhotoQueue } from '@/sync/photos/createPhotoQueue';
+import { clearAccountData } from './clearAccountData';
+import { InventoryContext } from './SessionContext';
+
+// A session starts only after the previous one has finished writing to the same storage.
+let previousSessionEnd: Promise<void> = Promise.resolve();
+
+/** Syncs `userId`'s inventory while mounted, and clears the account's data when it has signed out. */
+export function InventoryProvider({
+  userId,
+  children,
+}: {
+  userId: string;
+  children: ReactNode;
+}): ReactNode {
+  const { auth, firestore, callFunction, mediaStore } = useBackend();
+  const { storage, files, network } = usePlatform();
+  const queryClient = useQueryClient();
+
+  const inventory = useMemo(() => {
+    const photos = createPhotoQueue({ userId, storage, files, network, mediaStore });
+    return createInventory({ userId, storage, network, firestore, callFunction, photos });
+  }, [userId, storage, files, network, mediaStore, firestore, callFunction]);
+
+  useEffect(() => {
+    const sessionStart = previousSessionEnd.then(inventory.start).catch(showErrorToast);
+    return () => {
+      const isSignedOut = auth.currentUser?.uid !== userId;
+      if (isSignedOut) queryClient.clear();
+      previousSessionEnd = sessionStart
+        .then(() => (isSignedOut ? clearAccountData(userId, inventory, storage) : inventory.stop()))
+        .catch(showErrorToast);
+    };
+  }, [inventory, auth, userId, queryClient, storage]);
+
+  return <InventoryContext value={inventory}>{children}</InventoryContext>;
+}
