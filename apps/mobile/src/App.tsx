@@ -1,0 +1,49 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { BackendContext } from '@/api/BackendContext';
+import { createCallableClient } from '@/api/callableClient';
+import { bindConnectivity, createQueryClient } from '@/api/queryClient';
+import { ToastHost } from '@/components/ToastHost';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { ThemeProvider } from '@/navigation/ThemeProvider';
+import { PlatformContext } from '@/platform/PlatformContext';
+import { persistPreferences } from '@/state/preferencesStore';
+import { showErrorToast } from '@/state/toastStore';
+import type { AppDependencies } from './AppDependencies';
+
+export function App({ dependencies }: { dependencies: AppDependencies }): ReactNode {
+  const { platform, firebase, mediaStore } = dependencies;
+  const [queryClient] = useState(createQueryClient);
+  const backend = useMemo(
+    () => ({
+      ...firebase,
+      mediaStore,
+      callFunction: createCallableClient(firebase.functions, platform.network),
+    }),
+    [firebase, mediaStore, platform],
+  );
+  useEffect(() => bindConnectivity(platform.network, firebase.firestore), [platform, firebase]);
+  useEffect(() => void persistPreferences(platform.storage).catch(showErrorToast), [platform]);
+
+  return (
+    <PlatformContext value={platform}>
+      <BackendContext value={backend}>
+        <QueryClientProvider client={queryClient}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <KeyboardProvider>
+                <ThemeProvider>
+                  <RootNavigator />
+                  <ToastHost />
+                </ThemeProvider>
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </QueryClientProvider>
+      </BackendContext>
+    </PlatformContext>
+  );
+}

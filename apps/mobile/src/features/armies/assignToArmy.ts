@@ -1,0 +1,15 @@
+import type { Item } from '@shelfwyrm/types';
+import type { Inventory } from '@/sync/types';
+
+/** Moves `miniatures` to an army, or out of any. One without a faction takes the army's. */
+export function assignToArmy(
+  inventory: Inventory,
+  miniatures: readonly Item[],
+  armyId: string | null,
+): Promise<void> {
+  const army = armyId ? inventory.store.getState().armies.get(armyId) : undefined;
+  const movedItems = miniatures.filter((item) => item.armyId !== armyId);
+  return inventory.saveItems(
+    movedItems.map((item) => ({ ...item, armyId, faction: item.faction ?? army?.faction ?? null })),
+  );
+}

@@ -1,0 +1,15 @@
+import type { Item } from '@shelfwyrm/types';
+import { useMemo } from 'react';
+import { useSortedItems } from '@/features/inventory/useItems';
+import { formatCount } from '@/lib/formatCount';
+import { joinFacts } from '@/lib/joinFacts';
+
+export function useMiniatures(): Item[] {
+  const items = useSortedItems();
+  return useMemo(() => items.filter((item) => item.category === 'miniature'), [items]);
+}
+
+export function describeArmy(faction: string | null, units: readonly Item[]): string {
+  const modelCount = units.reduce((count, unit) => count + unit.quantity, 0);
+  return joinFacts(faction, formatCount(units.length, 'unit'), formatCount(modelCount, 'model'));
+}

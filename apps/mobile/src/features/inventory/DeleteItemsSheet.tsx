@@ -1,0 +1,34 @@
+import type { Item } from '@shelfwyrm/types';
+import type { ReactNode } from 'react';
+import { useInventory } from '@/auth/SessionContext';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { formatCount } from '@/lib/formatCount';
+import { showToast } from '@/state/toastStore';
+
+interface DeleteItemsSheetProps {
+  items: readonly Item[];
+  onDeleted: () => void;
+  onClose: () => void;
+}
+
+export function DeleteItemsSheet({ items, onDeleted, onClose }: DeleteItemsSheetProps): ReactNode {
+  const inventory = useInventory();
+  const subject = items.length === 1 ? items[0]?.name : formatCount(items.length, 'item');
+
+  async function deleteItems(): Promise<void> {
+    await inventory.deleteItems(items.map((item) => item.id));
+    showToast(`Deleted ${subject}`);
+    onDeleted();
+  }
+
+  return (
+    <ConfirmSheet
+      title={`Delete ${subject}?`}
+      message="Details and photos are removed from all your devices. This can't be undone."
+      confirmLabel="Delete"
+      isDestructive
+      onConfirm={deleteItems}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { categorySchema, type Category, type Condition } from '@shelfwyrm/types';
+import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Brush from 'lucide-react-native/icons/brush';
+import Dices from 'lucide-react-native/icons/dices';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Package from 'lucide-react-native/icons/package';
+import Puzzle from 'lucide-react-native/icons/puzzle';
+import Swords from 'lucide-react-native/icons/swords';
+import type { Option } from '@/components/sheets/OptionSheet';
+
+export const CATEGORIES: Record<
+  Category,
+  { label: string; pluralLabel: string; icon: LucideIcon }
+> = {
+  paint: { label: 'Paint', pluralLabel: 'Paints', icon: Droplet },
+  miniature: { label: 'Miniature', pluralLabel: 'Miniatures', icon: Swords },
+  board_game: { label: 'Board game', pluralLabel: 'Board games', icon: Dices },
+  puzzle: { label: 'Puzzle', pluralLabel: 'Puzzles', icon: Puzzle },
+  book: { label: 'Book', pluralLabel: 'Books', icon: BookOpen },
+  tool: { label: 'Tool', pluralLabel: 'Tools', icon: Brush },
+  accessory: { label: 'Accessory', pluralLabel: 'Accessories', icon: Package },
+};
+
+export const CATEGORY_OPTIONS: Option<Category>[] = categorySchema.options.map((category) => ({
+  value: category,
+  tone: category,
+  label: CATEGORIES[category].label,
+  icon: CATEGORIES[category].icon,
+}));
+
+export const CONDITION_LABELS: Record<Condition, string> = {
+  new_sealed: 'New, sealed',
+  new_open: 'New, opened',
+  used: 'Used',
+  painted: 'Painted',
+  damaged: 'Damaged',
+};

@@ -1,0 +1,31 @@
+import { sortItems } from '@shelfwyrm/logic';
+import type { Army, Item } from '@shelfwyrm/types';
+import { useMemo } from 'react';
+import { useInventoryState } from '@/auth/SessionContext';
+import { usePreferences } from '@/state/preferencesStore';
+
+/** Returns every item, in the user's sort order. */
+export function useSortedItems(): Item[] {
+  const items = useInventoryState((state) => state.items);
+  const sortOrder = usePreferences((preferences) => preferences.sortOrder);
+  return useMemo(() => sortItems([...items.values()], sortOrder), [items, sortOrder]);
+}
+
+export function useItem(itemId: string | undefined): Item | undefined {
+  return useInventoryState((state) => (itemId ? state.items.get(itemId) : undefined));
+}
+
+export function useSortedArmies(): Army[] {
+  const armies = useInventoryState((state) => state.armies);
+  return useMemo(
+    () =>
+      [...armies.values()].sort((left, right) =>
+        left.name.localeCompare(right.name, undefined, { numeric: true }),
+      ),
+    [armies],
+  );
+}
+
+export function useArmy(armyId: string | null): Army | undefined {
+  return useInventoryState((state) => (armyId ? state.armies.get(armyId) : undefined));
+}

@@ -1,0 +1,54 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { SelectField } from '@/components/form/SelectField';
+import { useFieldBinding } from '@/components/form/useFieldBinding';
+import { Stack } from '@/components/Stack';
+import { ArmyField } from '@/features/armies/ArmyPickerSheet';
+import { CATEGORY_OPTIONS } from '@/features/inventory/categories';
+import { PhotosField } from '@/features/photos/PhotosField';
+import { getSecondaryFields, PRIMARY_FIELDS } from './fieldLayout';
+import { ItemTextField } from './ItemTextField';
+import { OwnershipFields } from './OwnershipFields';
+import type { ItemForm } from './useItemForm';
+
+export function ItemFormFields({ form }: { form: ItemForm }): ReactNode {
+  const category = useFieldBinding(form.control, 'category');
+  const photos = useFieldBinding(form.control, 'photos');
+  const army = useFieldBinding(form.control, 'armyId');
+  const primaryFields = PRIMARY_FIELDS[category.value];
+  const secondaryFields = getSecondaryFields(primaryFields);
+
+  // A field that holds a value is never hidden, and stays visible when it is cleared.
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!isExpanded && form.getValues(secondaryFields).some(Boolean)) setIsExpanded(true);
+
+  return (
+    <Stack gap="lg">
+      <SelectField
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        isUncertain={form.uncertainFields.includes('category')}
+        {...category}
+      />
+      <ItemTextField form={form} name="name" />
+      <PhotosField photos={photos.value} onChange={photos.onChange} />
+      {primaryFields.map((name) => (
+        <ItemTextField key={name} form={form} name={name} />
+      ))}
+      {category.value === 'miniature' && <ArmyField {...army} />}
+      <OwnershipFields control={form.control} />
+      <ItemTextField form={form} name="notes" />
+      {isExpanded ? (
+        secondaryFields.map((name) => <ItemTextField key={name} form={form} name={name} />)
+      ) : (
+        <Button
+          label="More details"
+          icon={ChevronDown}
+          variant="secondary"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Stack>
+  );
+}

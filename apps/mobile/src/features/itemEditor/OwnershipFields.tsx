@@ -1,0 +1,53 @@
+import { CURRENCY_CODES } from '@shelfwyrm/logic';
+import { LIMITS } from '@shelfwyrm/types';
+import type { ReactNode } from 'react';
+import { ChipField } from '@/components/form/ChipField';
+import { DateField } from '@/components/form/DateField';
+import { Field } from '@/components/form/Field';
+import { FieldRow } from '@/components/form/FieldRow';
+import { SelectField } from '@/components/form/SelectField';
+import { Stepper } from '@/components/form/Stepper';
+import { TextField } from '@/components/form/TextField';
+import { useFieldBinding } from '@/components/form/useFieldBinding';
+import { createOptions } from '@/components/sheets/OptionSheet';
+import { CONDITION_LABELS } from '@/features/inventory/categories';
+import type { ItemForm } from './useItemForm';
+
+const CONDITION_OPTIONS = createOptions(CONDITION_LABELS);
+const CURRENCY_OPTIONS = CURRENCY_CODES.map((code) => ({ value: code, label: code }));
+
+/** The fields that describe the user's own copy of a product. */
+export function OwnershipFields({ control }: Pick<ItemForm, 'control'>): ReactNode {
+  return (
+    <>
+      <Field label="Quantity">
+        <Stepper
+          label="Quantity"
+          min={0}
+          max={LIMITS.quantity}
+          {...useFieldBinding(control, 'quantity')}
+        />
+      </Field>
+      <ChipField
+        label="Condition"
+        options={CONDITION_OPTIONS}
+        {...useFieldBinding(control, 'condition')}
+      />
+      <FieldRow>
+        <TextField
+          control={control}
+          name="pricePaidCents"
+          label="Price paid, each"
+          hint="Enter 0 for a gift."
+          inputMode="decimal"
+        />
+        <SelectField
+          label="Currency"
+          options={CURRENCY_OPTIONS}
+          {...useFieldBinding(control, 'currencyCode')}
+        />
+      </FieldRow>
+      <DateField label="Date opened" {...useFieldBinding(control, 'openedOn')} />
+    </>
+  );
+}

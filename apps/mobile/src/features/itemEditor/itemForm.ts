@@ -1,0 +1,101 @@
+import { formatMoneyInput, parseMoney } from '@shelfwyrm/logic';
+import { itemContentSchema, type ItemContent } from '@shelfwyrm/types';
+import { z } from 'zod';
+import type { PhotoReference } from '@/features/photos/Photo';
+import type { DeviceLocale } from '@/platform/types';
+
+export const OPTIONAL_TEXT_FIELDS = [
+  'brand',
+  'line',
+  'colorName',
+  'colorHex',
+  'capacity',
+  'edition',
+  'system',
+  'publisher',
+  'faction',
+  'productCode',
+  'barcode',
+  'storageLocation',
+  'notes',
+] as const;
+export type OptionalTextField = (typeof OPTIONAL_TEXT_FIELDS)[number];
+
+const formOutputSchema = itemContentSchema
+  .omit({ photoKeys: true })
+  .extend({ photos: z.custom<PhotoReference[]>() });
+
+export type ItemFormOutput = z.infer<typeof formOutputSchema>;
+
+type TextInputField = OptionalTextField | 'pricePaidCents' | 'currencyCode';
+
+/** The editor's state. Optional text, the price and its currency are held as typed. */
+export type ItemFormValues = Omit<ItemFormOutput, TextInputField> & Record<TextInputField, string>;
+
+function mapTextFields<Value>(
+  getValue: (field: OptionalTextField) => Value,
+): Record<OptionalTextField, Value> {
+  return Object.fromEntries(
+    OPTIONAL_TEXT_FIELDS.map((field) => [field, getValue(field)]),
+  ) as Record<OptionalTextField, Value>;
+}
+
+/** Accepts a hex code with or without its `#`, in either case. */
+export function normalizeColorHex(text: string): string | null {
+  return text.trim() === '' ? null : `#${text.trim().replace(/^#/, '').toUpperCase()}`;
+}
+
+export function createFormValues(
+  { photoKeys, ...content }: ItemContent,
+  locale: DeviceLocale,
+): ItemFormValues {
+  const currencyCode = content.currencyCode ?? locale.currencyCode;
+  const { pricePaidCents } = content;
+  return {
+    ...content,
+    ...mapTextFields((field) => content[field] ?? ''),
+    currencyCode,
+    pricePaidCents:
+      pricePaidCents === null
+        ? ''
+        : formatMoneyInput(pricePaidCents, currencyCode, locale.languageTag),
+    photos: photoKeys.map((key) => ({ key })),
+  };
+}
+
+export function createItemFormSchema(
+  languageTag: string,
+): z.ZodType<ItemFormOutput, ItemFormValues> {
+  return z
+    .custom<ItemFormValues>()
+    .transform((values): ItemFormOutput => {
+      const price = parseMoney(values.pricePaidCents, values.currencyCode, languageTag);
+      // NaN fails the item schema together with any other field, so every error shows at once.
+      const minorUnits = price.status === 'valid' ? price.minorUnits : NaN;
+      return {
+        ...values,
+        ...mapTextFields((field) => values[field].trim() || null),
+        colorHex: normalizeColorHex(values.colorHex),
+        pricePaidCents: price.status === 'empty' ? null : minorUnits,
+        currencyCode: price.status === 'empty' ? null : values.currencyCode,
+        armyId: values.category === 'miniature' ? values.armyId : null,
+      };
+    })
+    .pipe(formOutputSchema);
+}
+
+/**
+ * Applies the fields that differ between `initial` and `edited` to `current`, so that a sale or a
+ * sync that arrived while the editor was open is kept.
+ */
+export function mergeEditedFields(
+  initial: ItemContent,
+  edited: ItemContent,
+  current: ItemContent,
+): ItemContent {
+  const changedEntries = Object.entries(edited).filter(
+    ([field, value]) =>
+      JSON.stringify(value) !== JSON.stringify(initial[field as keyof ItemContent]),
+  );
+  return { ...current, ...Object.fromEntries(changedEntries) };
+}

@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  CONFIDENCE_THRESHOLD,
+  createItemContent,
+  itemContentSchema,
+  type Item,
+  type ItemContent,
+} from '@shelfwyrm/types';
+import { useMemo, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useItem } from '@/features/inventory/useItems';
+import type { ItemEditorParams } from '@/lib/routes';
+import { usePlatform } from '@/platform/PlatformContext';
+import {
+  createFormValues,
+  createItemFormSchema,
+  type ItemFormOutput,
+  type ItemFormValues,
+} from './itemForm';
+
+export interface ItemForm extends UseFormReturn<ItemFormValues, unknown, ItemFormOutput> {
+  /** The content with which the editor opened. */
+  initialContent: ItemContent;
+  /** The fields that a scan filled with low confidence and the user has not changed. */
+  uncertainFields: readonly string[];
+}
+
+function createInitialContent(params: ItemEditorParams, sourceItem: Item | undefined): ItemContent {
+  if (sourceItem) return itemContentSchema.parse(sourceItem);
+  const blankContent = createItemContent({ category: 'paint', name: '' });
+  if (params.mode === 'scan')
+    return { ...blankContent, ...params.identification.result?.fields, source: 'scan' };
+  return params.mode === 'create' ? { ...blankContent, ...params.fields } : blankContent;
+}
+
+export function useItemForm(params: ItemEditorParams): ItemForm {
+  const { locale } = usePlatform();
+  const sourceItem = useItem('itemId' in params ? params.itemId : undefined);
+  const [initialContent] = useState(() => createInitialContent(params, sourceItem));
+  const schema = useMemo(() => createItemFormSchema(locale.languageTag), [locale]);
+  const form = useForm<ItemFormValues, unknown, ItemFormOutput>({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      ...createFormValues(initialContent, locale),
+      ...(params.mode === 'scan' && { photos: [{ uri: params.photoUri }] }),
+    },
+  });
+
+  const { dirtyFields } = form.formState;
+  const confidence = params.mode === 'scan' ? params.identification.result?.confidence : undefined;
+  const uncertainFields = Object.entries(confidence ?? {})
+    .filter(([field, score]) => score < CONFIDENCE_THRESHOLD && !(field in dirtyFields))
+    .map(([field]) => field);
+  return { ...form, initialContent, uncertainFields };
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { SIZES } from '@shelfwyrm/tokens';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useUser } from '@/auth/SessionContext';
+import { Avatar } from '@/components/Avatar';
+import { RowGroup } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { useCountryOptions } from './useCountryOptions';
+
+export function AccountCard(): ReactNode {
+  const navigation = useNavigation();
+  const user = useUser();
+  const country = useCountryOptions().find((option) => option.value === user.country);
+  return (
+    <RowGroup>
+      <ListRow
+        title={user.displayName}
+        subtitle={country?.label}
+        leading={<Avatar name={user.displayName} size={SIZES.thumbnail} />}
+        trailing={
+          <IconButton
+            icon={Pencil}
+            label="Edit profile"
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        }
+      />
+    </RowGroup>
+  );
+}

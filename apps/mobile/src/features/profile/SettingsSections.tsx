@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import LogOut from 'lucide-react-native/icons/log-out';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import type { ReactNode } from 'react';
+import { RowGroup } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+import { createOptions, OptionSheet } from '@/components/sheets/OptionSheet';
+import { useDisclosure } from '@/lib/useDisclosure';
+import { setPreferences, usePreferences } from '@/state/preferencesStore';
+import { SignOutSheet } from './SignOutSheet';
+
+const APPEARANCE_LABELS = { system: 'Match my device', dark: 'Dark', light: 'Light' };
+
+export function SettingsSections(): ReactNode {
+  const navigation = useNavigation();
+  const appearance = usePreferences((preferences) => preferences.appearance);
+  const appearanceSheet = useDisclosure();
+  const signOutSheet = useDisclosure();
+  return (
+    <>
+      <Section title="App">
+        <RowGroup>
+          <ListRow
+            icon={SunMoon}
+            title="Appearance"
+            subtitle={APPEARANCE_LABELS[appearance]}
+            onPress={appearanceSheet.open}
+          />
+          <ListRow
+            icon={Lightbulb}
+            title="Suggest an improvement"
+            onPress={() => navigation.navigate('Suggestion')}
+          />
+        </RowGroup>
+      </Section>
+      <Section title="Account">
+        <RowGroup>
+          <ListRow icon={LogOut} title="Sign out" onPress={signOutSheet.open} />
+        </RowGroup>
+      </Section>
+      {appearanceSheet.isOpen && (
+        <OptionSheet
+          title="Appearance"
+          options={createOptions(APPEARANCE_LABELS)}
+          selectedValue={appearance}
+          onSelect={(value) => setPreferences({ appearance: value })}
+          onClose={appearanceSheet.close}
+        />
+      )}
+      {signOutSheet.isOpen && <SignOutSheet onClose={signOutSheet.close} />}
+    </>
+  );
+}

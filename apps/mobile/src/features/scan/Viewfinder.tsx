@@ -1,0 +1,64 @@
+import { useIsFocused } from '@react-navigation/native';
+import { RADII, SIZES, SPACING } from '@shelfwyrm/tokens';
+import { useMemo, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Spinner } from '@/components/Spinner';
+import { Text } from '@/components/Text';
+import { Photo } from '@/features/photos/Photo';
+import { usePlatform } from '@/platform/PlatformContext';
+import type { CameraPreviewHandle } from '@/platform/types';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { layoutStyles } from '@/theme/layoutStyles';
+
+interface ViewfinderProps {
+  cameraRef: Ref<CameraPreviewHandle>;
+  /** Covers the preview while it is being identified. */
+  photoUri: string | undefined;
+  onError: () => void;
+}
+
+export function Viewfinder({ cameraRef, photoUri, onError }: ViewfinderProps): ReactNode {
+  const styles = useStyles();
+  const { camera } = usePlatform();
+  const photo = useMemo(() => (photoUri ? { uri: photoUri } : null), [photoUri]);
+  return (
+    <View style={styles.frame}>
+      <camera.Preview
+        ref={cameraRef}
+        isActive={useIsFocused()}
+        onError={onError}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.guide} />
+      {photo && (
+        <View style={[StyleSheet.absoluteFill, layoutStyles.center, styles.progress]}>
+          <Photo photo={photo} size="full" />
+          <Card>
+            <Spinner size="large" />
+            <Text variant="bodyStrong">Reading the label…</Text>
+          </Card>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  frame: {
+    flex: 1,
+    minHeight: 2 * SIZES.illustration,
+    borderRadius: RADII.sheet,
+    overflow: 'hidden',
+    backgroundColor: palette.surface,
+  },
+  guide: {
+    flex: 1,
+    margin: SPACING.xl,
+    borderRadius: RADII.card,
+    borderWidth: 2 * SIZES.border,
+    borderColor: palette.accent,
+    pointerEvents: 'none',
+  },
+  progress: { backgroundColor: palette.surface },
+}));

@@ -1,0 +1,69 @@
+import { getErrorCode, type ErrorCode, type Identification } from '@shelfwyrm/types';
+import { useMutation } from '@tanstack/react-query';
+import { fromByteArray } from 'base64-js';
+import { useBackend } from '@/api/BackendContext';
+import { shrinkPhoto } from '@/features/photos/shrinkPhoto';
+import { createId } from '@/lib/createId';
+import { usePlatform } from '@/platform/PlatformContext';
+import { showErrorToast } from '@/state/toastStore';
+
+const NON_RETRYABLE_CODES: ErrorCode[] = [
+  'image_invalid',
+  'image_too_large',
+  'scan_quota_exceeded',
+];
+
+interface ScanRequest {
+  requestId: string;
+  photoUri: string;
+}
+
+export interface Scanner {
+  isBusy: boolean;
+  /** The photo that is being identified. */
+  photoUri: string | undefined;
+  /** `getPhotoUri` resolves to `undefined` when the user cancels. */
+  scanPhoto: (getPhotoUri: () => Promise<string | undefined>) => void;
+  /** Present after a failure. It reuses the request id, so a result that was charged is not charged again. */
+  retryScan: (() => void) | undefined;
+}
+
+export function useScanner(
+  onIdentified: (photoUri: string, identification: Identification) => void,
+): Scanner {
+  const { callFunction } = useBackend();
+  const { imageResizer, files } = usePlatform();
+
+  const identification = useMutation({
+    mutationFn: async ({ requestId, photoUri }: ScanRequest) =>
+      callFunction('identifyScan', {
+        requestId,
+        imageBase64: fromByteArray(await files.readBytes(photoUri)),
+      }),
+    onError: showErrorToast,
+  });
+
+  function identifyPhoto(request: ScanRequest): void {
+    identification.mutate(request, {
+      onSuccess: (response) => onIdentified(request.photoUri, response),
+    });
+  }
+
+  const capture = useMutation({
+    async mutationFn(getPhotoUri: () => Promise<string | undefined>) {
+      const uri = await getPhotoUri();
+      if (uri)
+        identifyPhoto({ requestId: createId(), photoUri: await shrinkPhoto(imageResizer, uri) });
+    },
+    onError: showErrorToast,
+  });
+
+  const canRetry =
+    identification.isError && !NON_RETRYABLE_CODES.includes(getErrorCode(identification.error));
+  return {
+    isBusy: capture.isPending || identification.isPending,
+    photoUri: identification.isPending ? identification.variables.photoUri : undefined,
+    scanPhoto: capture.mutate,
+    retryScan: canRetry ? () => identifyPhoto(identification.variables) : undefined,
+  };
+}

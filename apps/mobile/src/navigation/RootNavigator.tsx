@@ -1,0 +1,43 @@
+import { useEffect, type ReactNode } from 'react';
+import { useUserDocument } from '@/api/account';
+import { InventoryProvider } from '@/auth/InventoryProvider';
+import { UserContext } from '@/auth/SessionContext';
+import { useIdentity, type Identity } from '@/auth/useIdentity';
+import { ScanQuotaProvider } from '@/features/scan/ScanQuotaProvider';
+import { usePlatform } from '@/platform/PlatformContext';
+import { CreateProfileScreen } from '@/screens/onboarding/CreateProfileScreen';
+import { ProfileLoadingScreen } from '@/screens/onboarding/ProfileLoadingScreen';
+import { SignInScreen } from '@/screens/onboarding/SignInScreen';
+import { StackNavigator } from './StackNavigator';
+
+function AccountNavigator({ identity }: { identity: Identity }): ReactNode {
+  const userQuery = useUserDocument(identity.userId);
+  const user = userQuery.data;
+  if (user === undefined) return <ProfileLoadingScreen query={userQuery} />;
+  if (user === null) return <CreateProfileScreen googleName={identity.googleName} />;
+  return (
+    <UserContext value={user}>
+      <InventoryProvider userId={user.id}>
+        <ScanQuotaProvider>
+          <StackNavigator />
+        </ScanQuotaProvider>
+      </InventoryProvider>
+    </UserContext>
+  );
+}
+
+export function RootNavigator(): ReactNode {
+  const { hideSplashScreen } = usePlatform();
+  const identity = useIdentity();
+  const isReady = identity !== undefined;
+  useEffect(() => {
+    if (isReady) void hideSplashScreen();
+  }, [isReady, hideSplashScreen]);
+
+  if (!isReady) return null;
+  return identity ? (
+    <AccountNavigator key={identity.userId} identity={identity} />
+  ) : (
+    <SignInScreen />
+  );
+}

@@ -1,0 +1,50 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { PALETTES, type Palette } from '@shelfwyrm/tokens';
+import { useMemo, type ReactNode } from 'react';
+import type { RootStackParamList } from '@/lib/routes';
+import { ArmiesScreen } from '@/screens/armies/ArmiesScreen';
+import { ArmyDetailScreen } from '@/screens/armies/ArmyDetailScreen';
+import { ItemDetailScreen } from '@/screens/inventory/ItemDetailScreen';
+import { ItemEditorScreen } from '@/screens/inventory/ItemEditorScreen';
+import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
+import { SuggestionScreen } from '@/screens/profile/SuggestionScreen';
+import { ScanScreen } from '@/screens/scan/ScanScreen';
+import { usePalette } from '@/theme/ThemeContext';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function createNavigationTheme(palette: Palette): Theme {
+  return {
+    fonts: DefaultTheme.fonts,
+    dark: palette === PALETTES.dark,
+    colors: {
+      primary: palette.tones.accent.foreground,
+      background: palette.background,
+      card: palette.surface,
+      text: palette.text,
+      border: palette.border,
+      notification: palette.accent,
+    },
+  };
+}
+
+export function StackNavigator(): ReactNode {
+  const palette = usePalette();
+  const theme = useMemo(() => createNavigationTheme(palette), [palette]);
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+        <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+        <Stack.Screen name="Armies" component={ArmiesScreen} />
+        <Stack.Screen name="ArmyDetail" component={ArmyDetailScreen} />
+        <Stack.Screen name="Scan" component={ScanScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="Suggestion" component={SuggestionScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,50 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { SIZES, SPACING, TYPOGRAPHY } from '@shelfwyrm/tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import Gem from 'lucide-react-native/icons/gem';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/Icon';
+import type { TabParamList } from '@/lib/routes';
+import { InventoryScreen } from '@/screens/inventory/InventoryScreen';
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { usePalette } from '@/theme/ThemeContext';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+function createTabOptions(title: string, icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => <Icon icon={icon} color={focused ? 'accent' : 'muted'} />,
+  };
+}
+
+export function TabNavigator(): ReactNode {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: palette.textMuted,
+        tabBarLabelStyle: TYPOGRAPHY.tabLabel,
+        tabBarStyle: { height: SIZES.floatingButton + bottom, paddingTop: SPACING.xxs },
+      }}
+    >
+      <Tabs.Screen
+        name="Inventory"
+        component={InventoryScreen}
+        options={createTabOptions('Hoard', Gem)}
+      />
+      <Tabs.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={createTabOptions('Profile', CircleUserRound)}
+      />
+    </Tabs.Navigator>
+  );
+}

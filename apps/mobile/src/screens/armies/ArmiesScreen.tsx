@@ -1,0 +1,62 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Shield from 'lucide-react-native/icons/shield';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Sheet } from '@/components/sheets/Sheet';
+import { ArmyForm } from '@/features/armies/ArmyForm';
+import { describeArmy, useMiniatures } from '@/features/armies/useMiniatures';
+import { useSortedArmies } from '@/features/inventory/useItems';
+import type { ScreenProps } from '@/lib/routes';
+import { useDisclosure } from '@/lib/useDisclosure';
+
+export function ArmiesScreen({ navigation }: ScreenProps<'Armies'>): ReactNode {
+  const armies = useSortedArmies();
+  const miniatures = useMiniatures();
+  const createSheet = useDisclosure();
+
+  function openArmy(armyId: string): void {
+    createSheet.close();
+    navigation.navigate('ArmyDetail', { armyId });
+  }
+
+  return (
+    <Screen title="Armies">
+      <ScrollBody footer={<Button label="New army" icon={Plus} onPress={createSheet.open} />}>
+        {armies.length === 0 ? (
+          <EmptyState
+            icon={Shield}
+            tone="miniature"
+            title="Muster your first army"
+            message="Group your miniatures into armies, warbands or campaigns."
+          />
+        ) : (
+          <RowGroup>
+            {armies.map(({ id, name, faction }) => {
+              const units = miniatures.filter((item) => item.armyId === id);
+              return (
+                <ListRow
+                  key={id}
+                  icon={Shield}
+                  tone="miniature"
+                  title={name}
+                  subtitle={describeArmy(faction, units)}
+                  onPress={() => openArmy(id)}
+                />
+              );
+            })}
+          </RowGroup>
+        )}
+      </ScrollBody>
+      {createSheet.isOpen && (
+        <Sheet title="New army" isDirty onClose={createSheet.close}>
+          <ArmyForm onSaved={openArmy} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

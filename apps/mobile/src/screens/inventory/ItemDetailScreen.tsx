@@ -1,0 +1,69 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { ButtonRow } from '@/components/ButtonRow';
+import { IconButton } from '@/components/IconButton';
+import { MissingState } from '@/components/MissingState';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { CATEGORIES } from '@/features/inventory/categories';
+import { DeleteItemsSheet } from '@/features/inventory/DeleteItemsSheet';
+import { ItemFacts } from '@/features/inventory/ItemFacts';
+import { ItemSummary } from '@/features/inventory/ItemSummary';
+import { useItem } from '@/features/inventory/useItems';
+import type { ScreenProps } from '@/lib/routes';
+import { useDisclosure } from '@/lib/useDisclosure';
+
+export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>): ReactNode {
+  const { itemId } = route.params;
+  const item = useItem(itemId);
+  const deleteSheet = useDisclosure();
+
+  if (!item) {
+    return (
+      <Screen title="Item">
+        <MissingState message="This item has left your Hoard." />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={CATEGORIES[item.category].label}
+      actions={
+        <>
+          <IconButton
+            icon={Copy}
+            label="Duplicate"
+            onPress={() => navigation.push('ItemEditor', { mode: 'duplicate', itemId })}
+          />
+          <IconButton icon={Trash} label="Delete" onPress={deleteSheet.open} />
+        </>
+      }
+    >
+      <ScrollBody
+        footer={
+          <ButtonRow
+            buttons={[
+              {
+                label: 'Edit',
+                icon: Pencil,
+                onPress: () => navigation.push('ItemEditor', { mode: 'edit', itemId }),
+              },
+            ]}
+          />
+        }
+      >
+        <ItemSummary item={item} />
+        <ItemFacts item={item} />
+      </ScrollBody>
+      {deleteSheet.isOpen && (
+        <DeleteItemsSheet
+          items={[item]}
+          onDeleted={() => navigation.goBack()}
+          onClose={deleteSheet.close}
+        />
+      )}
+    </Screen>
+  );
+}

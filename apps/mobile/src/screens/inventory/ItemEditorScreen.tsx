@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { ErrorBanner } from '@/components/Banner';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { DiscardGuard, leaveAfterSave } from '@/components/sheets/DiscardGuard';
+import { ItemFormFields } from '@/features/itemEditor/ItemFormFields';
+import { ScanResultBanner } from '@/features/itemEditor/ScanResultBanner';
+import { useItemForm } from '@/features/itemEditor/useItemForm';
+import { useSaveItem } from '@/features/itemEditor/useSaveItem';
+import type { ScreenProps } from '@/lib/routes';
+import { showToast } from '@/state/toastStore';
+import type { ItemDraft } from '@/sync/types';
+
+const TITLE_BY_MODE = {
+  create: 'New item',
+  edit: 'Edit item',
+  duplicate: 'Duplicate item',
+  scan: 'Review scan',
+};
+
+export function ItemEditorScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'ItemEditor'>): ReactNode {
+  const form = useItemForm(params);
+  const saveItem = useSaveItem(params, form.initialContent);
+
+  function showSavedItem({ id }: ItemDraft): void {
+    if (params.mode === 'edit') leaveAfterSave(navigation);
+    else navigation.replace('ItemDetail', { itemId: id });
+  }
+
+  function startNextItem(draft: ItemDraft): void {
+    showToast(`Saved ${draft.name}`);
+    const {
+      category,
+      brand,
+      line,
+      capacity,
+      system,
+      faction,
+      armyId,
+      storageLocation,
+      ownershipStatus,
+      currencyCode,
+    } = draft;
+    const fields = {
+      category,
+      brand,
+      line,
+      capacity,
+      system,
+      faction,
+      armyId,
+      storageLocation,
+      ownershipStatus,
+      currencyCode,
+    };
+    if (params.mode === 'scan') navigation.replace('Scan');
+    else navigation.replace('ItemEditor', { mode: 'create', fields });
+  }
+
+  function createSubmitHandler(onSuccess: (draft: ItemDraft) => void): () => Promise<void> {
+    return form.handleSubmit((output) => saveItem.mutate(output, { onSuccess }));
+  }
+
+  return (
+    <Screen title={TITLE_BY_MODE[params.mode]}>
+      <ScrollBody
+        footer={
+          <>
+            <ErrorBanner error={saveItem.error} />
+            <ButtonRow
+              buttons={[
+                params.mode !== 'edit' && {
+                  label: 'Save and add another',
+                  variant: 'secondary',
+                  isDisabled: saveItem.isPending,
+                  onPress: createSubmitHandler(startNextItem),
+                },
+                {
+                  label: 'Save',
+                  isDisabled: saveItem.isPending,
+                  onPress: createSubmitHandler(showSavedItem),
+                },
+              ]}
+            />
+          </>
+        }
+      >
+        {params.mode === 'scan' && (
+          <ScanResultBanner
+            result={params.identification.result}
+            hasUncertainFields={form.uncertainFields.length > 0}
+          />
+        )}
+        <ItemFormFields form={form} />
+      </ScrollBody>
+      <DiscardGuard isDirty={form.formState.isDirty || params.mode === 'scan'} />
+    </Screen>
+  );
+}

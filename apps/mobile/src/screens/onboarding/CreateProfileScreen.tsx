@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useCallable } from '@/api/useCallable';
+import { useSignOut } from '@/auth/useSignIn';
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { TabScreen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { ProfileFormFields, useProfileForm } from '@/features/profile/ProfileFormFields';
+import { usePlatform } from '@/platform/PlatformContext';
+
+export function CreateProfileScreen({ googleName }: { googleName: string }): ReactNode {
+  const { locale } = usePlatform();
+  const form = useProfileForm({ displayName: googleName, country: locale.countryCode });
+  const createProfile = useCallable('createProfile');
+  const signOut = useSignOut();
+  return (
+    <TabScreen title="Welcome" summary="Set up your profile">
+      <ScrollBody
+        footer={
+          <>
+            <ErrorBanner error={createProfile.error} />
+            <Button
+              label="Start my Hoard"
+              isLoading={createProfile.isPending || createProfile.isSuccess}
+              onPress={form.handleSubmit((fields) => createProfile.mutate(fields))}
+            />
+            <Button label="Use another account" variant="plain" onPress={signOut} />
+          </>
+        }
+      >
+        <ProfileFormFields control={form.control} />
+      </ScrollBody>
+    </TabScreen>
+  );
+}

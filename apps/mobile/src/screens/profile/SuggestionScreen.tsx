@@ -1,0 +1,42 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { suggestionSchema } from '@shelfwyrm/types';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useCreateSuggestion } from '@/api/account';
+import { useUser } from '@/auth/SessionContext';
+import { TextField } from '@/components/form/TextField';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { DiscardGuard, leaveAfterSave } from '@/components/sheets/DiscardGuard';
+import { SubmitButton } from '@/components/SubmitButton';
+import { Text } from '@/components/Text';
+import type { ScreenProps } from '@/lib/routes';
+import { showToast } from '@/state/toastStore';
+
+const formSchema = suggestionSchema.pick({ text: true });
+
+export function SuggestionScreen({ navigation }: ScreenProps<'Suggestion'>): ReactNode {
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { text: '' } });
+  const createSuggestion = useCreateSuggestion(useUser().id);
+  const submitForm = form.handleSubmit((fields) =>
+    createSuggestion.mutate(fields, {
+      onSuccess() {
+        showToast('Thanks! Your suggestion was sent.');
+        leaveAfterSave(navigation);
+      },
+    }),
+  );
+  return (
+    <Screen title="Suggest an improvement">
+      <ScrollBody
+        footer={<SubmitButton label="Send" mutation={createSuggestion} onPress={submitForm} />}
+      >
+        <Text color="muted">
+          A missing paint range, a fiddly screen, a feature you wish we had: tell us.
+        </Text>
+        <TextField control={form.control} name="text" label="Your suggestion" multiline />
+      </ScrollBody>
+      <DiscardGuard isDirty={form.formState.isDirty} />
+    </Screen>
+  );
+}

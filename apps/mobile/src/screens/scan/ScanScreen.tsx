@@ -1,0 +1,41 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { Badge } from '@/components/Badge';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { ManualEntryButton } from '@/features/scan/ManualEntryButton';
+import { ScanCapture } from '@/features/scan/ScanCapture';
+import { formatRemainingScans, useScanQuota } from '@/features/scan/ScanQuotaProvider';
+import { useScanner } from '@/features/scan/useScanner';
+import type { ScreenProps } from '@/lib/routes';
+import { useIsOnline } from '@/platform/useIsOnline';
+
+export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactNode {
+  const quota = useScanQuota();
+  const isOnline = useIsOnline();
+  const scanner = useScanner((photoUri, identification) =>
+    navigation.replace('ItemEditor', { mode: 'scan', photoUri, identification }),
+  );
+  return (
+    <Screen
+      title="Smart Scan"
+      actions={<Badge tone="accent" label={`Scans: ${formatRemainingScans(quota)}`} />}
+    >
+      <ScrollBody>
+        {isOnline ? (
+          <ScanCapture scanner={scanner} />
+        ) : (
+          <EmptyState
+            icon={CloudOff}
+            tone="neutral"
+            title="Scanning needs a connection"
+            message="You can still add items by hand. They sync when you're back online."
+          >
+            <ManualEntryButton variant="primary" />
+          </EmptyState>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}
