@@ -88,7 +88,10 @@ export function createViteConfig(
       outDir: path.join(runtimeDirectory, 'preview'),
       emptyOutDir: true,
       reportCompressedSize: false,
-      rolldownOptions: LIBRARY_COMPATIBILITY_OPTIONS,
+      rolldownOptions: {
+        ...LIBRARY_COMPATIBILITY_OPTIONS,
+        input: ['index.html', 'app.html'].map((page) => path.join(import.meta.dirname, page)),
+      },
     },
     server: address,
     preview: address,

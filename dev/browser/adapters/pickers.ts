@@ -1,0 +1,19 @@
+import type { PhotoPicker } from '@/platform/types';
+
+function pickFiles(
+  attributes: Partial<Pick<HTMLInputElement, 'accept' | 'multiple'>>,
+): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), { type: 'file' }, attributes);
+  return new Promise((resolve) => {
+    input.addEventListener('change', () => resolve(Array.from(input.files ?? [])));
+    input.addEventListener('cancel', () => resolve([]));
+    input.click();
+  });
+}
+
+export const photoPicker: PhotoPicker = {
+  async pickPhotos(_source, maxCount) {
+    const files = await pickFiles({ accept: 'image/*', multiple: maxCount > 1 });
+    return files.map((file) => URL.createObjectURL(file));
+  },
+};

@@ -1,0 +1,45 @@
+import { initializeApp } from 'firebase/app';
+import {
+  GoogleAuthProvider,
+  indexedDBLocalPersistence,
+  initializeAuth,
+  signInWithCredential,
+} from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+import { createHttpMediaStore } from '@/api/httpMediaStore';
+import { App } from '@/App';
+import { createGoogleIdToken } from '../accounts';
+import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../emulators/connectEmulators';
+import { getFunctionsOrigin } from '../emulators/ports';
+import { fetchTransport } from '../fakes/fetchTransport';
+import { injectMediaFaults } from '../fakes/mediaFaults';
+import { createBrowserPlatform } from './createBrowserPlatform';
+import type { PreviewBridge } from './previewBridge';
+import { ports } from './previewPorts';
+import { usePreviewSettings } from './previewSettings';
+import { renderRoot } from './renderRoot';
+
+const app = initializeApp(EMULATOR_FIREBASE_OPTIONS);
+const auth = initializeAuth(app, { persistence: indexedDBLocalPersistence });
+const firebase = { auth, firestore: getFirestore(app), functions: getFunctions(app) };
+connectEmulators(firebase, ports);
+
+const mediaStore = injectMediaFaults(
+  createHttpMediaStore({
+    mediaUrl: `${getFunctionsOrigin(ports)}/media`,
+    auth,
+    transport: fetchTransport,
+  }),
+  () => usePreviewSettings.getState().uploadFault,
+);
+
+auth.onAuthStateChanged((user) => void usePreviewSettings.setState({ userId: user?.uid ?? null }));
+window.previewBridge = {
+  async signInAs(account) {
+    await signInWithCredential(auth, GoogleAuthProvider.credential(createGoogleIdToken(account)));
+  },
+  setSettings: (settings) => void usePreviewSettings.setState(settings),
+} satisfies PreviewBridge;
+
+renderRoot(<App dependencies={{ platform: createBrowserPlatform(), firebase, mediaStore }} />);

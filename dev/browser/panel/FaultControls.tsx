@@ -1,0 +1,63 @@
+import { useEffect, type ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { SAMPLE_PHOTOS, type SamplePhotoName } from '../../artwork/samplePhotos';
+import { sendDevCommand, type ServerFaults } from '../../control/devCommands';
+import { ports } from '../previewPorts';
+import { usePreviewSettings } from '../previewSettings';
+import { Choice } from './Choice';
+import { reportTask } from './panelStatus';
+
+const CAMERA_OPTIONS = [
+  ...(Object.keys(SAMPLE_PHOTOS) as SamplePhotoName[]),
+  'Webcam',
+  'Permission denied',
+] as const;
+const setSettings = usePreviewSettings.setState;
+
+function setServerFaults(faults: Partial<ServerFaults>): void {
+  setSettings(({ serverFaults }) => ({ serverFaults: { ...serverFaults, ...faults } }));
+}
+
+export function FaultControls(): ReactNode {
+  const { userId, camera, connection, uploadFault } = usePreviewSettings();
+  const faults = usePreviewSettings(useShallow((settings) => settings.serverFaults));
+  useEffect(() => {
+    if (userId)
+      reportTask('Apply faults', sendDevCommand(ports, { type: 'setFaults', userId, faults }));
+  }, [userId, faults]);
+
+  return (
+    <>
+      <fieldset>
+        <legend>Device</legend>
+        <Choice
+          label="Camera shows"
+          options={CAMERA_OPTIONS}
+          value={camera}
+          onChange={(value) => setSettings({ camera: value })}
+        />
+        <Choice
+          label="Connection"
+          options={['online', 'offline']}
+          value={connection}
+          onChange={(value) => setSettings({ connection: value })}
+        />
+      </fieldset>
+      <fieldset>
+        <legend>Faults</legend>
+        <Choice
+          label="Scan"
+          options={['none', 'timeout', 'failure']}
+          value={faults.scan}
+          onChange={(scan) => setServerFaults({ scan })}
+        />
+        <Choice
+          label="Photo upload"
+          options={['none', 'fail', 'slow']}
+          value={uploadFault}
+          onChange={(value) => setSettings({ uploadFault: value })}
+        />
+      </fieldset>
+    </>
+  );
+}

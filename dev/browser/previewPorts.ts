@@ -1,0 +1,3 @@
+import { getPorts } from '../emulators/ports';
+
+export const ports = getPorts(Number(import.meta.env.PORT_OFFSET));

@@ -1,0 +1,51 @@
+import { createItemDocument, getItems } from '@shelfwyrm/functions/inventory/items';
+import { encodePhoto } from '@shelfwyrm/functions/media/encodePhoto';
+import { saveMedia } from '@shelfwyrm/functions/media/mediaRepository';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import sharp from 'sharp';
+import { drawItem } from '../artwork/drawItem';
+import type { SeedCollection } from './collections';
+import { getSeedItemId, type SeedItem } from './seedItems';
+
+async function seedItem(
+  firestore: Firestore,
+  ownerId: string,
+  { photoHue, ...content }: SeedItem,
+): Promise<void> {
+  const id = getSeedItemId(content.name);
+  const photoKeys: string[] = [];
+  if (photoHue !== undefined) {
+    const key = `users/${ownerId}/items/${id}/cover`;
+    const photo = await encodePhoto(
+      await sharp(Buffer.from(drawItem(content, photoHue)))
+        .jpeg({ quality: 95 })
+        .toBuffer(),
+    );
+    await firestore.runTransaction((transaction) =>
+      saveMedia(firestore, transaction, { ...photo, key, ownerId }),
+    );
+    photoKeys.push(key);
+  }
+  await getItems(firestore, ownerId)
+    .doc(id)
+    .set(createItemDocument(ownerId, id, { ...content, photoKeys }));
+}
+
+export async function seedCollection(
+  firestore: Firestore,
+  ownerId: string,
+  { armies, items }: SeedCollection,
+): Promise<void> {
+  const armyMetadata = {
+    ownerId,
+    editedAt: Date.now(),
+    deletedAt: null,
+    updatedAt: FieldValue.serverTimestamp(),
+  };
+  await Promise.all([
+    ...armies.map((army) =>
+      firestore.doc(`users/${ownerId}/armies/${army.id}`).set({ ...army, ...armyMetadata }),
+    ),
+    ...items.map((item) => seedItem(firestore, ownerId, item)),
+  ]);
+}

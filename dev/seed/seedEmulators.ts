@@ -1,0 +1,30 @@
+import { getUsers } from '@shelfwyrm/functions/account/users';
+import { findDocument } from '@shelfwyrm/functions/runtime/documents';
+import { CATALOG_DIRECTORY } from '../../apps/functions/scripts/bundleFunctions';
+import { TEST_ACCOUNTS_BY_ID } from '../accounts';
+import { connectAdminApp } from '../emulators/adminApp';
+import type { Ports } from '../emulators/ports';
+import { createDevDependencies } from '../functions/createDevDependencies';
+import { BUYER_COLLECTION, CANADIAN_COLLECTION, SELLER_COLLECTION } from './collections';
+import { createAccount } from './createAccount';
+import { seedCollection } from './seedCollection';
+
+/** Creates the test accounts and their data, unless an earlier run did. */
+export async function seedEmulators(ports: Ports): Promise<void> {
+  const dependencies = createDevDependencies(connectAdminApp(ports), CATALOG_DIRECTORY);
+  const { firestore } = dependencies;
+  const { seller, buyer, canadian, moderator } = TEST_ACCOUNTS_BY_ID;
+  const existingUsers = await Promise.all(
+    [seller, buyer, canadian, moderator].map(({ id }) => findDocument(getUsers(firestore).doc(id))),
+  );
+  if (existingUsers.some(Boolean)) return;
+
+  console.log('Creating the seed data');
+  await createAccount(dependencies, seller, {});
+  await createAccount(dependencies, buyer, {});
+  await createAccount(dependencies, canadian, { country: 'CA' });
+  await createAccount(dependencies, moderator, { isStaff: true });
+  await seedCollection(firestore, seller.id, SELLER_COLLECTION);
+  await seedCollection(firestore, buyer.id, BUYER_COLLECTION);
+  await seedCollection(firestore, canadian.id, CANADIAN_COLLECTION);
+}
