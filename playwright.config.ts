@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+import { readPortOffset, TEST_PORT_OFFSET } from './dev/emulators/portOffset';
+import { getRuntimeDirectory } from './dev/paths';
+import { getLaunchOptions } from './test/e2e/support/browser';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  outputDir: `${getRuntimeDirectory(readPortOffset(TEST_PORT_OFFSET))}/test-results`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 150_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: { actionTimeout: 30_000, screenshot: 'only-on-failure', launchOptions: getLaunchOptions() },
+});

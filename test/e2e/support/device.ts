@@ -1,0 +1,70 @@
+import { getPreviewUrl } from '../../../dev/emulators/ports';
+import { ports } from '../../support/emulators';
+
+const PREVIEW_URL = getPreviewUrl(ports);
+
+/** What Chromium and the Firestore SDK log when a request is refused or the device is offline. */
+const EXPECTED_CONSOLE_ERROR = /Failed to load resource|Could not reach Cloud Firestore backend/;
+
+/** Opens the app in a new browser context, which has storage of its own. */
+export async function openDevice(browser, contextOptions = {}) {
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    colorScheme: 'dark',
+    ...contextOptions,
+  });
+  const page = await context.newPage();
+  const consoleErrors: string[] = [];
+  page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !EXPECTED_CONSOLE_ERROR.test(message.text()))
+      consoleErrors.push(message.text());
+  });
+  await page.goto(`${PREVIEW_URL}/app.html`);
+
+  // A sheet is the last element of the page, so the last match is the one in front.
+  const getControl = (role, name) => page.getByRole(role, { name, exact: true }).last();
+  const tap = (name, role = 'button') => getControl(role, name).click();
+
+  return {
+    page,
+    consoleErrors,
+    getControl,
+    tap,
+    getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).last(),
+    getFact: (label) => page.getByTestId(`fact-${label}`).filter({ visible: true }),
+    getField: (label) => page.getByTestId(`field-${label}`).filter({ visible: true }),
+    getInput: (label) => getControl('textbox', label),
+    fill: (label, text) => getControl('textbox', label).fill(text),
+    search: (query) => page.getByRole('searchbox').last().fill(query),
+    openTab: (title) => tap(new RegExp(title), 'tab'),
+    setSettings: (settings) =>
+      page.evaluate((value) => window.previewBridge.setSettings(value), settings),
+    close: () => context.close(),
+
+    async signIn(account) {
+      await page.waitForFunction(() => window.previewBridge);
+      await page.evaluate((value) => window.previewBridge.signInAs(value), account);
+    },
+
+    async chooseFiles(buttonName, files) {
+      const fileChooser = page.waitForEvent('filechooser');
+      await tap(buttonName);
+      await (await fileChooser).setFiles(files);
+    },
+
+    /** Cuts the network. The app's own files still load, as they do on a phone. */
+    async setOffline(isOffline) {
+      if (isOffline) {
+        // Chromium treats a page that a route served as public, so it needs this to reach the emulators.
+        await context.grantPermissions(['local-network-access'], { origin: PREVIEW_URL });
+        await context.route(`${PREVIEW_URL}/**`, async (route) =>
+          route.fulfill({ response: await route.fetch() }),
+        );
+      }
+      await context.setOffline(isOffline);
+      if (!isOffline) await context.unrouteAll({ behavior: 'wait' });
+    },
+  };
+}
