@@ -11,8 +11,9 @@ import { runExpoCli } from './mobileProject';
 const POLL_INTERVAL_MS = 2000;
 
 function findAdb(): string {
-  const { ANDROID_HOME } = process.env;
-  const command = ANDROID_HOME ? path.join(ANDROID_HOME, 'platform-tools/adb') : 'adb';
+  const sdkDirectory: unknown = process.env.ANDROID_HOME;
+  const command =
+    typeof sdkDirectory === 'string' ? path.join(sdkDirectory, 'platform-tools/adb') : 'adb';
   const adbPath = which.sync(command, { nothrow: true });
   if (adbPath) return adbPath;
   throw new SetupError(
