@@ -9,8 +9,8 @@ export type { TextLine };
 /** The fine scale separates small print; the coarse scale keeps display type in one piece. */
 const DETECTION_LONG_SIDES = [640, 320];
 /** Total recognition input width per image. It bounds the latency on a page of small print. */
-const INPUT_WIDTH_BUDGET = 7_000;
-const REREAD_WIDTH_BUDGET = 3_000;
+const INPUT_WIDTH_BUDGET = 3_600;
+const REREAD_WIDTH_BUDGET = 1_800;
 const REREAD_LONG_SIDE = 448;
 /** Added to the width of each box, in line heights. */
 const REREAD_EXTENSION = 2;
@@ -42,7 +42,19 @@ function countDirectionVotes(box: TextBox, lines: TextLine[]): number {
     );
 }
 
-/** Reads `boxes`, largest first, until their input widths add up to `widthBudget`. */
+/** Orders `boxes` by size, with a second box of the same area after all the distinct ones. */
+function prioritizeBoxes(boxes: TextBox[]): TextBox[] {
+  const repeatedBoxes = new Set(
+    boxes.filter((box, index) => boxes.slice(0, index).some((other) => isSameArea(other, box))),
+  );
+  return boxes.toSorted(
+    (first, second) =>
+      Number(repeatedBoxes.has(first)) - Number(repeatedBoxes.has(second)) ||
+      second.height - first.height,
+  );
+}
+
+/** Reads `boxes` until their input widths add up to `widthBudget`. */
 async function recognizeBoxes(
   bitmap: Bitmap,
   boxes: TextBox[],
@@ -57,7 +69,7 @@ async function recognizeBoxes(
     remainingWidth -= calculateInputWidth(box);
     return recognizeLine(models, bitmap, box);
   };
-  for (const box of boxes.sort((first, second) => second.height - first.height)) {
+  for (const box of prioritizeBoxes(boxes)) {
     if (remainingWidth <= 0) break;
     if (hasFinalReading(box, lines)) continue;
     const voteCount = countDirectionVotes(box, lines);

@@ -14,11 +14,13 @@ import {
   listAlternatives,
   mergeResults,
 } from './scanResults';
+import { LEGIBLE_CONFIDENCE } from './textBlocks';
 
 const ISBN_PATTERN = /^97[89]\d{10}$/;
 
 /** With more lines than this, the first pass had no trouble finding text. */
-const MAX_REREAD_LINE_COUNT = 14;
+const MAX_REREAD_LINE_COUNT = 10;
+const MIN_LEGIBLE_TITLE_LENGTH = 8;
 
 function isCertain(hypothesis: Hypothesis | undefined): boolean {
   const { name = 0, brand = 1, line = 1 } = hypothesis?.result.confidence ?? {};
@@ -37,6 +39,17 @@ function interpretLines(
   return !paint || isCertain(title) ? title : paint;
 }
 
+/** A second pass helps with a paint's small print and with an image that has no legible title. */
+function shouldReread(hypothesis: Hypothesis | undefined, lines: TextLine[]): boolean {
+  if (isCertain(hypothesis) || lines.length > MAX_REREAD_LINE_COUNT) return false;
+  const fields = hypothesis?.result.fields;
+  if (fields?.category === 'paint') return true;
+  return !lines.some(
+    ({ text, confidence }) =>
+      confidence >= LEGIBLE_CONFIDENCE && text.length >= MIN_LEGIBLE_TITLE_LENGTH,
+  );
+}
+
 async function identifyByText(
   catalog: Catalog,
   bitmap: Bitmap,
@@ -44,7 +57,7 @@ async function identifyByText(
 ): Promise<Hypothesis | undefined> {
   const lines = await readTextLines(bitmap, signal);
   const hypothesis = interpretLines(catalog, lines, bitmap);
-  if (isCertain(hypothesis) || lines.length > MAX_REREAD_LINE_COUNT) return hypothesis;
+  if (!shouldReread(hypothesis, lines)) return hypothesis;
   return interpretLines(
     catalog,
     [...lines, ...(await rereadTextArea(bitmap, lines, signal))],

@@ -4,15 +4,18 @@ import type { CatalogEntry } from '../../catalog/catalogEntry';
 import type { TextLine } from '../../vision/readTextLines';
 import { listPhrases, matchPhrase, type PhraseMatch } from './phrases';
 import { CONFIDENCE, createResult, type Hypothesis, mergeResults } from './scanResults';
-import { getMaxTextSize, listTextBlocks } from './textBlocks';
+import { getMaxTextSize, LEGIBLE_CONFIDENCE, listTextBlocks } from './textBlocks';
 
 const CANDIDATE_LIMIT = 80;
 const MIN_CANDIDATE_SIMILARITY = 0.5;
 /** Below this score only an exact reading counts: noise resembles some short title. */
 const MIN_INEXACT_SCORE = 4;
 const MIN_ACCEPTED_SIMILARITY = 0.7;
+const CLOSE_SIMILARITY = 0.9;
+const MIN_RELATIVE_SIZE = 0.7;
 /** Share of the most prominent text's length that a match must be worth. */
 const MIN_TITLE_COVERAGE = 0.7;
+const FULL_TITLE_COVERAGE = 0.9;
 /** Almost any word is the title of some game, so a short title counts only for a well-known one. */
 const DISTINCTIVE_TITLE_SCORE = 12;
 const WELL_KNOWN_POPULARITY = 3_000;
@@ -53,9 +56,11 @@ export function identifyTitle(catalog: Catalog, lines: TextLine[]): Hypothesis |
   const rankedTitles = rankTitles(catalog, lines, getMaxTextSize(titleBlock.lines));
   const candidates = rankedTitles.map(({ entry }) => entry);
   const titleLength = createNameKey(titleBlock.text).length;
+  const minSimilarity =
+    titleBlock.confidence >= LEGIBLE_CONFIDENCE ? CLOSE_SIMILARITY : MIN_ACCEPTED_SIMILARITY;
   const match = rankedTitles.find(
     ({ similarity, weight }) =>
-      similarity >= MIN_ACCEPTED_SIMILARITY && weight >= MIN_TITLE_COVERAGE * titleLength,
+      similarity >= minSimilarity && weight >= MIN_TITLE_COVERAGE * titleLength,
   );
   if (!match) {
     return {
@@ -69,9 +74,9 @@ export function identifyTitle(catalog: Catalog, lines: TextLine[]): Hypothesis |
 
   const { fields, popularity } = match.entry;
   const isIdentified =
-    match.similarity >= 0.9 &&
-    match.weight >= 0.7 * match.score &&
-    match.weight >= 0.9 * titleLength &&
+    match.similarity >= CLOSE_SIMILARITY &&
+    match.weight >= MIN_RELATIVE_SIZE * match.score &&
+    match.weight >= FULL_TITLE_COVERAGE * titleLength &&
     (match.score >= DISTINCTIVE_TITLE_SCORE || popularity >= WELL_KNOWN_POPULARITY);
   // The name of a game system is on the cover of each of its products.
   const isSystemName = catalog.entries.some((entry) => entry.fields.system === fields.name);

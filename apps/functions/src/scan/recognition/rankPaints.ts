@@ -57,7 +57,8 @@ export function rankPaints(catalog: Catalog, label: PaintLabel): PaintCandidate[
   const getBrandEvidence = (entry: CatalogEntry): PaintCandidate['brandEvidence'] => {
     if (isLabelBrand(entry)) return isBrandClear ? 'clear' : 'partial';
     const brandName = entry.fields.brand ?? '';
-    return brandName.length >= MIN_UNLISTED_BRAND_LENGTH && hasTerm(brandName, termPhrases)
+    return brandName.length >= MIN_UNLISTED_BRAND_LENGTH &&
+      matchPhrase(brandName, termPhrases)?.similarity === 1
       ? 'clear'
       : 'none';
   };

@@ -12,6 +12,7 @@ const PLANE_STATISTICS = [
 const MIN_PIXEL_PROBABILITY = 0.3;
 const MIN_REGION_PROBABILITY = 0.55;
 const MIN_REGION_PIXEL_COUNT = 14;
+const MAX_REGION_COUNT = 100;
 /** Sideways text near the edge of a bottle is foreshortened; this restores its height. */
 const SIDEWAYS_STRETCH = 1.6;
 
@@ -93,7 +94,8 @@ export async function detectTextBoxes(
       y: source.top + ((isSideways ? height - column : row) * source.height) / height,
     };
   };
-  return extractRegions(probabilities, view.width).map((region) =>
-    fitTextBox(region.map(toSourcePoint), pixelSize / Math.sqrt(stretch)),
-  );
+  return extractRegions(probabilities, view.width)
+    .sort((first, second) => second.length - first.length)
+    .slice(0, MAX_REGION_COUNT)
+    .map((region) => fitTextBox(region.map(toSourcePoint), pixelSize / Math.sqrt(stretch)));
 }

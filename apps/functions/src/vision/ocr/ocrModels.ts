@@ -47,6 +47,8 @@ async function loadModel(modelPath: string): Promise<RunModel> {
     intraOpNumThreads: Math.min(MAX_THREAD_COUNT, availableParallelism()),
     // Input shapes differ on each run, so a memory pattern is never reused.
     enableMemPattern: false,
+    // A spinning worker takes CPU time from decoding and from concurrent requests.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
     logSeverityLevel: 3,
   });
   return async ({ data, width, height }) => {
