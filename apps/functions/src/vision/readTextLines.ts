@@ -42,16 +42,18 @@ function countDirectionVotes(box: TextBox, lines: TextLine[]): number {
     );
 }
 
-/** Orders `boxes` by size, with a second box of the same area after all the distinct ones. */
+/**
+ * Orders `boxes` tallest first, with the second box of an area after all the distinct ones. The
+ * taller box of an area goes first because a tight crop loses the spaces between words.
+ */
 function prioritizeBoxes(boxes: TextBox[]): TextBox[] {
-  const repeatedBoxes = new Set(
-    boxes.filter((box, index) => boxes.slice(0, index).some((other) => isSameArea(other, box))),
-  );
-  return boxes.toSorted(
-    (first, second) =>
-      Number(repeatedBoxes.has(first)) - Number(repeatedBoxes.has(second)) ||
-      second.height - first.height,
-  );
+  const distinctBoxes: TextBox[] = [];
+  const repeatedBoxes: TextBox[] = [];
+  for (const box of boxes.toSorted((first, second) => second.height - first.height)) {
+    const isRepeated = distinctBoxes.some((other) => isSameArea(other, box));
+    (isRepeated ? repeatedBoxes : distinctBoxes).push(box);
+  }
+  return [...distinctBoxes, ...repeatedBoxes];
 }
 
 /** Reads `boxes` until their input widths add up to `widthBudget`. */

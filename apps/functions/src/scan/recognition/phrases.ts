@@ -40,7 +40,7 @@ export function isContinuation(line: TextLine, nextLine: TextLine, minSizeRatio:
   const meanHeight = (box.height + next.height) / 2;
   const horizontalGap = Math.abs(x) - (box.width + next.width) / 2;
   if (Math.abs(y) < 0.4 * meanHeight) return x > 0 && Math.abs(horizontalGap) < meanHeight;
-  return y > 0 && y < 1.8 * meanHeight && horizontalGap < 0;
+  return y > 0 && y < 2 * meanHeight && horizontalGap < 0;
 }
 
 /** Lists every run of adjacent `lines`, shortest first. */
