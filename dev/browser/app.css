@@ -50,3 +50,9 @@ dialog button {
   padding: 0 16px;
   font: inherit;
 }
+
+/* A covered screen keeps its layout, as on a phone. With zero-height rows FlashList mounts all of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,9 +1,9 @@
 import path from 'node:path';
-import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import type { InlineConfig, Plugin } from 'vite';
+import type { InlineConfig } from 'vite';
 import { getPorts, HOST } from '../emulators/ports';
 import { getRuntimeDirectory, ROOT_DIRECTORY } from '../paths';
+import { createMetroPlugins } from './metroPlugins';
 
 // React Native libraries publish their browser implementations as `.web.*` files.
 const EXTENSIONS = [
@@ -24,32 +24,6 @@ const LIBRARY_COMPATIBILITY_OPTIONS = {
   moduleTypes: { '.js': 'jsx' },
 } as const;
 
-/** Compiles worklets, as Babel does in the Metro build. */
-function createWorkletsPlugin(): Plugin {
-  return {
-    name: 'worklets',
-    transform: {
-      filter: {
-        id: { include: /\.[jt]sx?$/, exclude: /\/deps\// },
-        code: /['"]worklet['"]|react-native-reanimated/,
-      },
-      async handler(source, filename) {
-        const result = await transformAsync(source, {
-          filename,
-          babelrc: false,
-          configFile: false,
-          parserOpts: {
-            plugins: filename.endsWith('.ts') ? ['typescript'] : ['jsx', 'typescript'],
-          },
-          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-          retainLines: true,
-        });
-        return { code: result?.code ?? source, map: null };
-      },
-    },
-  };
-}
-
 export function createViteConfig(
   portOffset: number,
   mode: 'development' | 'production',
@@ -67,7 +41,7 @@ export function createViteConfig(
     root: import.meta.dirname,
     cacheDir: path.join(ROOT_DIRECTORY, 'node_modules/.vite', `offset-${portOffset}`),
     logLevel: 'error',
-    plugins: [react(), createWorkletsPlugin()],
+    plugins: [react(), createMetroPlugins()],
     define: { ...reactNativeGlobals, 'import.meta.env.PORT_OFFSET': String(portOffset) },
     resolve: {
       extensions: EXTENSIONS,
@@ -81,7 +55,7 @@ export function createViteConfig(
         ...LIBRARY_COMPATIBILITY_OPTIONS,
         resolve: { extensions: EXTENSIONS },
         transform: { define: reactNativeGlobals },
-        plugins: [createWorkletsPlugin()],
+        plugins: createMetroPlugins(),
       },
     },
     build: {

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { SAMPLE_PHOTOS, type SamplePhotoName } from '../../artwork/samplePhotos';
 import { sendDevCommand, type ServerFaults } from '../../control/devCommands';
 import { ports } from '../previewPorts';
-import { usePreviewSettings } from '../previewSettings';
+import { usePreviewSettings, type PreviewSettings } from '../previewSettings';
 import { Choice } from './Choice';
 import { reportTask } from './panelStatus';
 
@@ -12,10 +12,13 @@ const CAMERA_OPTIONS = [
   'Webcam',
   'Permission denied',
 ] as const;
-const setSettings = usePreviewSettings.setState;
+
+function setSettings(settings: Partial<PreviewSettings>): void {
+  usePreviewSettings.setState(settings);
+}
 
 function setServerFaults(faults: Partial<ServerFaults>): void {
-  setSettings(({ serverFaults }) => ({ serverFaults: { ...serverFaults, ...faults } }));
+  setSettings({ serverFaults: { ...usePreviewSettings.getState().serverFaults, ...faults } });
 }
 
 export function FaultControls(): ReactNode {

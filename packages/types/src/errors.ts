@@ -18,6 +18,7 @@ export const errorCodeSchema = z.enum([
   'item_in_trade',
   'sync_rejected',
   'upload_failed',
+  'camera_denied',
   'image_invalid',
   'image_too_large',
   'scan_quota_exceeded',

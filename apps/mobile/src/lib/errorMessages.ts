@@ -19,6 +19,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   item_in_trade: 'This item is part of a trade. Finish the trade first.',
   sync_rejected: "A change couldn't be synced. It's still saved on this device.",
   upload_failed: "A photo couldn't be uploaded. We'll keep trying.",
+  camera_denied: 'Allow camera and photo access for Shelfwyrm in Settings, then try again.',
   image_invalid: "That file isn't a photo we can read. Try a JPEG or PNG.",
   image_too_large: 'That photo is too large. The limit is 10 MB and 50 megapixels.',
   scan_quota_exceeded: "You've used all your scans this month. Adding manually is always free.",

@@ -74,7 +74,7 @@ describe('photoPicker', () => {
   it('rejects without launching the camera when permission is denied', async () => {
     mockPermission('denied', false);
     await expect(photoPicker.pickPhotos('camera', 1)).rejects.toMatchObject({
-      code: 'permission_denied',
+      code: 'camera_denied',
     });
     expect(launchCamera).not.toHaveBeenCalled();
   });

@@ -24,7 +24,7 @@ export const photoPicker: PhotoPicker = {
     const { errorCode, errorMessage = '', assets = [] } = response;
     if (errorCode) {
       throw new AppError(
-        errorCode === 'permission' ? 'permission_denied' : 'internal',
+        errorCode === 'permission' ? 'camera_denied' : 'internal',
         `Image picker failed: source=${source} errorCode=${errorCode} errorMessage=${errorMessage}`,
       );
     }
