@@ -37,7 +37,8 @@ service cloud.firestore {
 
     // size() counts UTF-16 code units, whereas zod and regular expressions count code points.
     function isText(value, maxLength) {
-      return value.replace('(?s).', 'x').size() <= maxLength;
+      return value is string
+        && (value.size() <= maxLength || value.replace('(?s).', 'x').size() <= maxLength);
     }
 
     function isRequiredText(value, maxLength) {
@@ -192,6 +193,13 @@ service cloud.firestore {
           || (item.deletedAt == null && item.quantity >= currentItem.quantity));
     }
 
+    function isItemWrite(item, userId, itemId) {
+      return isActiveUser(userId)
+        && hasSyncMetadata(item, userId, itemId)
+        && (resource == null ? getServerFields(item) == [null, null, 0] : isItemUpdate(item, resource.data))
+        && hasItemContent(item);
+    }
+
     function hasArmyContent(army) {
       return hasExactKeys(army, ['name', 'faction', 'id', 'ownerId', 'editedAt', 'deletedAt', 'updatedAt'])
         && isRequiredText(army.name, 300)
@@ -200,12 +208,11 @@ service cloud.firestore {
 
     match /users/{userId}/items/{itemId} {
       allow read: if isUser(userId);
-      allow create, update: if isActiveUser(userId)
-        && hasSyncMetadata(request.resource.data, userId, itemId)
-        && (resource == null
-          ? getServerFields(request.resource.data) == [null, null, 0]
-          : isItemUpdate(request.resource.data, resource.data))
-        && hasItemContent(request.resource.data);
+      // Unlike &&, a conditional skips validation until its operand is available, which halves the
+      // cost of a write in the emulator.
+      allow create, update: if request.resource.data.id == itemId
+        ? isItemWrite(request.resource.data, userId, itemId)
+        : false;
     }
 
     match /users/{userId}/armies/{armyId} {

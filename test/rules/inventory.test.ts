@@ -160,7 +160,7 @@ describe('item server fields', () => {
 });
 
 it('stays within the evaluation limits for a transaction of 200 largest listed items', async () => {
-  const fields = { ...createLargestItemContent('x'), tradeOfferId: 'offer-1' };
+  const fields = { ...createLargestItemContent('🐉'), notes: '🐉', tradeOfferId: 'offer-1' };
   const entries = Array.from({ length: 200 }, (_, index) => [
     `users/owner/items/id-${index}`,
     createItem(`id-${index}`, fields),

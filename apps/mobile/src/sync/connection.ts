@@ -7,6 +7,8 @@ import type { CollectionContext, ConnectionContext } from './syncContext';
 
 /** Covers a write whose `updatedAt` was assigned before the pull began but committed after. */
 const LISTENER_OVERLAP_MS = 5_000;
+/** The listener echoes every write, so a push of this size suspends it and pulls afterwards. */
+const MIN_BULK_PUSH_ROWS = 1_000;
 
 export interface Connection {
   requestPush: () => void;
@@ -30,14 +32,26 @@ export function openConnection<Document extends SyncDocument>(
     rejectedDocuments: new Set(),
   };
   let unsubscribe: (() => void) | undefined;
+  let isBulkPushActive = false;
   let hasReportedStorageFailure = false;
 
-  const pushTask = createRetryingTask(() => publishOutcome(pushPendingMutations(context)), signal);
+  const pushTask = createRetryingTask(async () => {
+    const queuedRowCount = table.getSnapshot().pendingCount - context.rejectedDocuments.size;
+    isBulkPushActive = queuedRowCount >= MIN_BULK_PUSH_ROWS;
+    if (isBulkPushActive) stopListening();
+    try {
+      await publishOutcome(pushPendingMutations(context));
+    } finally {
+      if (isBulkPushActive) pullTask.requestRun();
+      isBulkPushActive = false;
+    }
+  }, signal);
 
   const pullTask = createRetryingTask(async () => {
     stopListening();
     const startedAt = await publishOutcome(pullChanges(context));
     assertNotAborted(signal);
+    if (isBulkPushActive) return;
     unsubscribe = remoteCollection.subscribe(startedAt - LISTENER_OVERLAP_MS, {
       onDocuments: (documents) => void handleDocuments(documents).catch(handleListenerError),
       onError: handleListenerError,

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from './batches';
+import { runConcurrently, splitIntoBatches } from './batches';
 import type { SyncDocument } from './collections';
 import { parseRemoteDocuments } from './pull';
 import { assertNotAborted } from './retryingTask';
@@ -6,6 +6,7 @@ import { fixEditedAt, isSameDocument, type Row } from './rows';
 import type { ConnectionContext } from './syncContext';
 
 const DOCUMENTS_PER_TRANSACTION = 200;
+const MAX_CONCURRENT_TRANSACTIONS = 4;
 /** At three bytes per character, a transaction stays under Firestore's 10 MiB request limit. */
 const MAX_TRANSACTION_LENGTH = 1_000_000;
 
@@ -165,8 +166,10 @@ export async function pushPendingMutations<Document extends SyncDocument>(
   while (getQueuedRows().length > 0) {
     await fixPendingTimestamps(context);
     const rows = getQueuedRows().filter((row) => !row.pending?.timing);
-    for (const batch of splitIntoBatches(rows, DOCUMENTS_PER_TRANSACTION)) {
-      await pushBatch(context, batch, { isRetry: false });
-    }
+    await runConcurrently(
+      splitIntoBatches(rows, DOCUMENTS_PER_TRANSACTION),
+      MAX_CONCURRENT_TRANSACTIONS,
+      (batch) => pushBatch(context, batch, { isRetry: false }),
+    );
   }
 }

@@ -33,6 +33,20 @@ describe('push', () => {
     expect(server.items.metrics.transactionSizes).toEqual([200, 200, 50]);
   });
 
+  it('suspends the listener during a bulk push, then pulls the changes that it missed', async () => {
+    const { server, device, otherDevice, id } = await startDevicePair();
+    await otherDevice.inventory.stop();
+    let listenerCount;
+    interceptNextResponse(server, () => {
+      listenerCount = server.items.listeners.size;
+      server.items.updateDocument(id, { listedIn: 'listing-1' });
+    });
+    await saveAndFlush(device, createDrafts(1_000));
+    expect(listenerCount).toBe(0);
+    await expect.poll(() => server.items.listeners.size).toBe(1);
+    expect(device.getItem(id).listedIn).toBe('listing-1');
+  });
+
   it('isolates a rejected item, keeps its content, and syncs it once allowed', async () => {
     const server = createFakeServer();
     const device = await startDevice(server);
