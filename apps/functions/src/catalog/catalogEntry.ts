@@ -6,6 +6,8 @@ export interface CatalogEntry {
   /** Derived from the product code and never seen on a package. */
   calculatedBarcodes: readonly string[];
   isDiscontinued: boolean;
+  /** Whether the entry is from the starter catalog, which lists only well-known products. */
+  isStarter: boolean;
   /** Number of ratings of a board game; 0 if unknown. */
   popularity: number;
 }
@@ -34,6 +36,7 @@ export function createCatalogEntry(
     barcodes: NO_BARCODES,
     calculatedBarcodes: NO_BARCODES,
     isDiscontinued: false,
+    isStarter: false,
     popularity: 0,
     ...details,
   };

@@ -22,6 +22,13 @@ async function readEntries(directory: string, fileName: CatalogFileName): Promis
   return entries;
 }
 
+async function readDirectory(directory: string): Promise<CatalogEntry[]> {
+  const entryLists = await Promise.all(
+    CATALOG_FILE_NAMES.map((fileName) => readEntries(directory, fileName)),
+  );
+  return entryLists.flat();
+}
+
 /** Loads `starter/` and, if present, `imported/` under `catalogDirectory` on the first call. */
 export function createCatalogLoader(catalogDirectory: string): () => Promise<Catalog> {
   return memoizeLoader(async () => {
@@ -29,11 +36,11 @@ export function createCatalogLoader(catalogDirectory: string): () => Promise<Cat
     if (!existsSync(starterDirectory)) {
       throw new Error(`Starter catalog not found: starterDirectory=${starterDirectory}`);
     }
-    const entryLists = await Promise.all(
-      [starterDirectory, path.join(catalogDirectory, 'imported')].flatMap((directory) =>
-        CATALOG_FILE_NAMES.map((fileName) => readEntries(directory, fileName)),
-      ),
-    );
-    return createCatalog(entryLists.flat());
+    const starterEntries = await readDirectory(starterDirectory);
+    const importedEntries = await readDirectory(path.join(catalogDirectory, 'imported'));
+    return createCatalog([
+      ...starterEntries.map((entry) => ({ ...entry, isStarter: true })),
+      ...importedEntries,
+    ]);
   });
 }

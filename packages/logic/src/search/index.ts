@@ -1,2 +1,4 @@
 export * from './createItemSearch';
+export * from './invertedIndex';
+export * from './searchTerms';
 export * from './sortItems';

@@ -1,0 +1,96 @@
+import { createNameKey, getOrCreate, normalizePaintBrand, parseQueryTerms } from '@shelfwyrm/logic';
+import type { CallableRequest, ProductFields } from '@shelfwyrm/types';
+import type { Catalog } from './catalog';
+import type { CatalogEntry } from './catalogEntry';
+import { isSameProduct } from './isSameProduct';
+import { createSuggestionIndex, type EntryMatch } from './suggestionIndex';
+
+const MAX_SUGGESTION_COUNT = 5;
+const BARCODE_PATTERN = /^\d{8,14}$/;
+/** The number of ratings that earns the whole `popularity` weight. */
+const MAX_POPULARITY = 100_000;
+const WEIGHTS = {
+  identifier: 9,
+  nameMatch: 3,
+  nameStart: 1,
+  nameCoverage: 3,
+  wholeName: 2,
+  typo: -12,
+  category: 4,
+  brand: 4,
+  starter: 2.5,
+  popularity: 1.5,
+  discontinued: -3,
+};
+
+export type ProductSuggester = (request: CallableRequest<'suggestProducts'>) => ProductFields[];
+
+interface Suggestion {
+  fields: ProductFields;
+  score: number;
+}
+
+function scoreMatch({ nameCoverage, matchesNameStart, hasTypo }: EntryMatch): number {
+  return (
+    WEIGHTS.nameCoverage * nameCoverage +
+    (nameCoverage > 0 ? WEIGHTS.nameMatch : 0) +
+    (nameCoverage === 1 ? WEIGHTS.wholeName : 0) +
+    (matchesNameStart ? WEIGHTS.nameStart : 0) +
+    (hasTypo ? WEIGHTS.typo : 0)
+  );
+}
+
+function scorePopularity({ isStarter, popularity, isDiscontinued }: CatalogEntry): number {
+  return (
+    WEIGHTS.popularity * Math.sqrt(Math.min(popularity / MAX_POPULARITY, 1)) +
+    (isStarter ? WEIGHTS.starter : 0) +
+    (isDiscontinued ? WEIGHTS.discontinued : 0)
+  );
+}
+
+/** Keeps `suggestions` distinct, bounded and sorted by descending score. The earlier entry wins a tie. */
+function insertSuggestion(suggestions: Suggestion[], fields: ProductFields, score: number): void {
+  if (score <= (suggestions[MAX_SUGGESTION_COUNT - 1]?.score ?? -Infinity)) return;
+  const duplicate = suggestions.find((suggestion) => isSameProduct(suggestion.fields, fields));
+  if (!duplicate) suggestions.push({ fields, score });
+  else if (score > duplicate.score) Object.assign(duplicate, { fields, score });
+  suggestions.sort((first, second) => second.score - first.score).splice(MAX_SUGGESTION_COUNT);
+}
+
+function createBrandKey(brand: string): string {
+  return createNameKey(normalizePaintBrand(brand));
+}
+
+export function createProductSuggester(catalog: Catalog): ProductSuggester {
+  const matchEntries = createSuggestionIndex(catalog.entries);
+  const keysByBrand = new Map<string, string>();
+
+  return ({ query, category, brand }) => {
+    const brandKey = brand ? createBrandKey(brand) : null;
+    const suggestions: Suggestion[] = [];
+
+    function addEntry(entry: CatalogEntry, matchScore: number): void {
+      const { fields } = entry;
+      const hasBrand =
+        brandKey && brandKey === getOrCreate(keysByBrand, fields.brand ?? '', createBrandKey);
+      const requestScore =
+        (fields.category === category ? WEIGHTS.category : 0) + (hasBrand ? WEIGHTS.brand : 0);
+      insertSuggestion(suggestions, fields, matchScore + requestScore + scorePopularity(entry));
+    }
+
+    const barcode = query.replace(/[\s-]/g, '');
+    if (BARCODE_PATTERN.test(barcode)) {
+      for (const entry of catalog.findByBarcode(barcode)) addEntry(entry, WEIGHTS.identifier);
+      if (suggestions.length > 0) return suggestions.map(({ fields }) => ({ ...fields, barcode }));
+    }
+
+    const terms = parseQueryTerms(query);
+    if (terms.length === 0) return [];
+    for (const entry of catalog.findByProductCode(query)) addEntry(entry, WEIGHTS.identifier);
+    const addMatch = (match: EntryMatch): void => addEntry(match.entry, scoreMatch(match));
+    matchEntries(terms, 'exact', addMatch);
+    // A typo may be an exact match for an obscure product, which must not hide the intended one.
+    if (suggestions.length < MAX_SUGGESTION_COUNT) matchEntries(terms, 'approximate', addMatch);
+    return suggestions.map(({ fields }) => fields);
+  };
+}

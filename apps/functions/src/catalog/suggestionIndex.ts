@@ -1,0 +1,89 @@
+import {
+  createInvertedIndex,
+  extractCodeWords,
+  extractTextWords,
+  findPaintBrand,
+  getOrCreate,
+  tokenizeText,
+} from '@shelfwyrm/logic';
+import type { CatalogEntry } from './catalogEntry';
+
+const CONTEXT_FIELDS = ['line', 'system', 'faction', 'publisher', 'edition'] as const;
+const MAX_TYPO_COUNT = 1;
+/** Abbreviations that are not a prefix of the words that they stand for. */
+const ABBREVIATIONS = [
+  { pattern: /\b40,?000\b/, words: ['40k', 'wh40k'] },
+  { pattern: /\bage of sigmar\b/i, words: ['aos'] },
+  { pattern: /\bdungeons (&|and) dragons\b/i, words: ['dnd'] },
+  { pattern: /\bgames workshop\b/i, words: ['gw'] },
+];
+
+export interface EntryMatch {
+  entry: CatalogEntry;
+  /** The share of the name's characters that the terms cover, from 0 to 1. */
+  nameCoverage: number;
+  /** Whether the name starts with one of the terms. */
+  matchesNameStart: boolean;
+  hasTypo: boolean;
+}
+
+/** Calls `visitMatch` for each entry in which every term starts a word, with at most one typo. */
+export type MatchEntries = (
+  terms: readonly string[],
+  mode: 'exact' | 'approximate',
+  visitMatch: (match: EntryMatch) => void,
+) => void;
+
+function extractContextWords(text: string): string[] {
+  const abbreviations = ABBREVIATIONS.filter(({ pattern }) => pattern.test(text));
+  return extractTextWords(text).concat(abbreviations.flatMap(({ words }) => words));
+}
+
+function extractPaintBrandWords(brand: string): string[] {
+  return extractTextWords([brand, ...(findPaintBrand(brand)?.aliases ?? [])].join(' '));
+}
+
+export function createSuggestionIndex(entries: readonly CatalogEntry[]): MatchEntries {
+  const nameIndex = createInvertedIndex();
+  const fullIndex = createInvertedIndex();
+  const wordsByContext = new Map<string, string[]>();
+  const wordsByPaintBrand = new Map<string, string[]>();
+  const getContextWords = (text: string | null): string[] =>
+    getOrCreate(wordsByContext, text ?? '', extractContextWords);
+
+  const compactNames = entries.map(({ fields }) => {
+    const words = extractTextWords(fields.name.replaceAll('&', ' and '));
+    nameIndex.addDocument(words, []);
+    words.push(
+      ...(fields.category === 'paint'
+        ? getOrCreate(wordsByPaintBrand, fields.brand ?? '', extractPaintBrandWords)
+        : getContextWords(fields.brand)),
+    );
+    for (const fieldName of CONTEXT_FIELDS) words.push(...getContextWords(fields[fieldName]));
+    fullIndex.addDocument(words, fields.productCode ? extractCodeWords(fields.productCode) : []);
+    return tokenizeText(fields.name).join('');
+  });
+
+  return (terms, mode, visitMatch) => {
+    const { termCounts, typoCounts } = fullIndex.matchTerms(terms, mode);
+    let entryIndex = termCounts.indexOf(terms.length);
+    if (terms.length === 0 || entryIndex < 0) return;
+    const nameMatches = terms.map((term) => ({ term, ...nameIndex.matchTerms([term], mode) }));
+
+    for (; entryIndex >= 0; entryIndex = termCounts.indexOf(terms.length, entryIndex + 1)) {
+      const entry = entries[entryIndex];
+      const compactName = compactNames[entryIndex] ?? '';
+      const typoCount = typoCounts[entryIndex] ?? 0;
+      if (!entry || typoCount > MAX_TYPO_COUNT) continue;
+      let matchedLength = 0;
+      let matchesNameStart = false;
+      for (const { term, termCounts: nameTermCounts } of nameMatches) {
+        if (nameTermCounts[entryIndex] === 0) continue;
+        matchedLength += term.length;
+        matchesNameStart ||= compactName.startsWith(term);
+      }
+      const nameCoverage = matchedLength / Math.max(compactName.length, matchedLength, 1);
+      visitMatch({ entry, nameCoverage, matchesNameStart, hasTypo: typoCount > 0 });
+    }
+  };
+}
