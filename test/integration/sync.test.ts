@@ -1,8 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@shelfwyrm/logic';
 import { FieldValue } from 'firebase-admin/firestore';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
+import { splitIntoBatches } from '@/sync/batches';
 import { saveAndFlush } from '../../apps/mobile/test/sync/support/startDevice';
 import { createDraft, createDrafts } from '../../apps/mobile/test/sync/support/testDevice';
+import { adminFirestore } from '../support/emulators';
 import { createTestAccount } from '../support/testUsers';
 import { startEmulatorDevice } from './syncDevices';
 import { getAdminItems, seedServerItems } from './syncSeed';
@@ -27,6 +29,18 @@ async function startOfflineSeller() {
     updateServerItem: (fields) =>
       reference.update({ ...fields, updatedAt: FieldValue.serverTimestamp() }),
   };
+}
+
+/** Every emulator listener slows down as items accumulate, so the test deletes them afterwards. */
+async function seedTemporaryItems(user, drafts, updatedAt?) {
+  onTestFinished(async () => {
+    for (const batchDrafts of splitIntoBatches(drafts, 500)) {
+      const batch = adminFirestore.batch();
+      for (const { id } of batchDrafts) batch.delete(getAdminItems(user).doc(id));
+      await batch.commit();
+    }
+  });
+  await seedServerItems(user, drafts, updatedAt);
 }
 
 /** Takes `device` offline and runs `mutate` as if it happened `elapsedMs` ago. */
@@ -81,7 +95,7 @@ it.each([365, -365])(
 
 it('pulls 10,000 items with one updatedAt, and loads all of them after an offline restart', async () => {
   const user = await createTestAccount();
-  await seedServerItems(user, createDrafts(10_000), new Date(Date.now() - DAY_MS));
+  await seedTemporaryItems(user, createDrafts(10_000), new Date(Date.now() - DAY_MS));
   const device = await startEmulatorDevice(user);
   device.network.setOnline(false);
   await device.restart();
@@ -96,7 +110,7 @@ it('pulls 10,000 items with one updatedAt, and loads all of them after an offlin
 it('keeps listening after the listener query is replaced at 2,500 documents', async () => {
   const user = await createTestAccount();
   const device = await startEmulatorDevice(user);
-  await seedServerItems(user, createDrafts(2_600));
+  await seedTemporaryItems(user, createDrafts(2_600));
   await expect.poll(() => device.getState().items.size).toBe(2_600);
   await seedServerItems(user, [createDraft()]);
   await expect.poll(() => device.getState().items.size).toBe(2_601);
