@@ -7,11 +7,15 @@ import { googleSignIn } from './adapters/googleSignIn';
 import { imageResizer } from './adapters/imageResizer';
 import { network } from './adapters/network';
 import { photoPicker } from './adapters/pickers';
+import { createFakeBilling } from '../fakes/fakeBilling';
+import { showChoiceDialog } from './adapters/showChoiceDialog';
 
 export function createBrowserPlatform(): Platform {
+  const storage = createAsyncStorage('shelfwyrm');
   return {
     googleSignIn,
-    storage: createAsyncStorage('shelfwyrm'),
+    billing: createFakeBilling(storage, showChoiceDialog),
+    storage,
     network,
     camera,
     photoPicker,

@@ -3,6 +3,7 @@ import type { ServerDependencies } from '@shelfwyrm/functions/dependencies';
 import type { App } from 'firebase-admin/app';
 import { createAdjustableClock } from './devSettings';
 import { injectScanFaults } from './scanFaults';
+import { fakeReceiptVerifier } from '../fakes/fakeReceiptVerifier';
 
 const SCAN_TIMEOUT_MS = 12_000;
 
@@ -13,6 +14,7 @@ export function createDevDependencies(app: App, catalogDirectory: string): Serve
     ...baseDependencies,
     clock: createAdjustableClock(firestore),
     scanIdentifier: injectScanFaults(baseDependencies.scanIdentifier, firestore),
+    receiptVerifier: fakeReceiptVerifier,
     scanTimeoutMs: SCAN_TIMEOUT_MS,
   };
 }

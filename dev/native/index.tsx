@@ -10,14 +10,21 @@ import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../emulators/connec
 import { getFunctionsOrigin, getPorts } from '../emulators/ports';
 import { testGoogleSignIn } from './testLogin';
 import { TestLoginChooser } from './TestLoginChooser';
+import { createFakeBilling } from '../fakes/fakeBilling';
+import { showChoiceDialog } from './showChoiceDialog';
 
 const ports = getPorts(0);
 const functionsOrigin = getFunctionsOrigin(ports);
 const firebase = initializeFirebase({ firebase: EMULATOR_FIREBASE_OPTIONS, functionsOrigin });
 connectEmulators(firebase, ports);
 
+const deviceAdapters = createDeviceAdapters();
 const dependencies: AppDependencies = {
-  platform: { ...createDeviceAdapters(), googleSignIn: testGoogleSignIn },
+  platform: {
+    ...deviceAdapters,
+    googleSignIn: testGoogleSignIn,
+    billing: createFakeBilling(deviceAdapters.storage, showChoiceDialog),
+  },
   firebase,
   mediaStore: createHttpMediaStore({
     mediaUrl: `${functionsOrigin}/media`,

@@ -2,7 +2,8 @@ import { signOut } from 'firebase/auth';
 import { doc, updateDoc } from 'firebase/firestore';
 import { expect, it } from 'vitest';
 import { readAdminDocument } from '../support/emulators';
-import { createGoogleAccount, createTestUser, signInDevice } from '../support/testUsers';
+import { createGoogleAccount } from '../support/testAccounts';
+import { createTestUser, signInDevice } from '../support/testUsers';
 
 it('creates a profile once and ignores server-only fields in the request', async () => {
   const device = await signInDevice(createGoogleAccount());

@@ -8,7 +8,8 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createHttpMediaStore } from '@/api/httpMediaStore';
 import { fetchTransport } from '../../dev/fakes/fetchTransport';
 import { adminFirestore, functionsOrigin, serverDependencies } from '../support/emulators';
-import { createGoogleAccount, createTestUser, signInDevice } from '../support/testUsers';
+import { createGoogleAccount } from '../support/testAccounts';
+import { createTestUser, signInDevice } from '../support/testUsers';
 
 const MEDIA_URL = `${functionsOrigin}/media`;
 /** The gray levels of an upright photo's quadrants, in row-major order. */

@@ -5,7 +5,7 @@ import { splitIntoBatches } from '@/sync/batches';
 import { saveAndFlush } from '../../apps/mobile/test/sync/support/startDevice';
 import { createDraft, createDrafts } from '../../apps/mobile/test/sync/support/testDevice';
 import { adminFirestore } from '../support/emulators';
-import { createTestAccount } from '../support/testUsers';
+import { createTestAccount } from '../support/testAccounts';
 import { startEmulatorDevice } from './syncDevices';
 import { getAdminItems, seedServerItems } from './syncSeed';
 

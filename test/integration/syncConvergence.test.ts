@@ -7,7 +7,7 @@ import {
   runConvergenceScenario,
   scenarioArbitrary,
 } from '../../apps/mobile/test/sync/support/convergenceScenario';
-import { createTestAccount } from '../support/testUsers';
+import { createTestAccount } from '../support/testAccounts';
 import { connectRemote } from './syncDevices';
 import { getAdminItems } from './syncSeed';
 

@@ -6,13 +6,9 @@ import { getFunctions } from 'firebase/functions';
 import { createCallableClient } from '@/api/callableClient';
 import { createGoogleIdToken } from '../../dev/accounts';
 import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../../dev/emulators/connectEmulators';
-import { createAccount } from '../../dev/seed/createAccount';
-import { ports, serverDependencies } from './emulators';
+import { ports } from './emulators';
 import { createFakeNetwork } from './fakeNetwork';
-
-export function createGoogleAccount(displayName = 'Test Collector') {
-  return { id: randomUUID(), displayName };
-}
+import { createTestAccount } from './testAccounts';
 
 /** Signs `account` in through a new Firebase app, as one more device would. */
 export async function signInDevice(account) {
@@ -34,13 +30,6 @@ export async function signInDevice(account) {
     callFunction: createCallableClient(services.functions, network),
     dispose: () => deleteApp(app),
   };
-}
-
-/** Creates an account with a profile, without signing in. `fields` override its user document. */
-export async function createTestAccount({ displayName, isStaff = false, ...fields } = {}) {
-  const account = createGoogleAccount(displayName);
-  await createAccount(serverDependencies, account, { isStaff, ...fields });
-  return { account, userId: account.id, isStaff };
 }
 
 /** Creates an account with a profile and signs it in. */

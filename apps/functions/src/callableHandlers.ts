@@ -1,5 +1,7 @@
 import { createProfile } from './account/createProfile';
 import { getServerTime } from './account/getServerTime';
+import { redeemPurchase } from './billing/redeemPurchase';
+import { suggestProducts } from './catalog/suggestProducts';
 import type { CallableHandlers } from './runtime/context';
 import { identifyScan } from './scan/identifyScan';
 
@@ -7,4 +9,6 @@ export const callableHandlers: CallableHandlers = {
   createProfile,
   getServerTime,
   identifyScan,
+  redeemPurchase,
+  suggestProducts,
 };

@@ -2,18 +2,19 @@ import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createCatalogLoader } from './catalog/catalogLoader';
-import type { ServerDependencies } from './dependencies';
+import type { BaseDependencies } from './dependencies';
 import { createScanIdentifier } from './scan/recognition/createScanIdentifier';
 
 const SCAN_TIMEOUT_MS = 25_000;
 
 /** Creates the real implementations that need no vendor and no operator setting. */
-export function createBaseDependencies(app: App, catalogDirectory: string): ServerDependencies {
+export function createBaseDependencies(app: App, catalogDirectory: string): BaseDependencies {
   const loadCatalog = createCatalogLoader(catalogDirectory);
   return {
     firestore: getFirestore(app),
     auth: getAuth(app),
     clock: { getTime: () => Promise.resolve(Date.now()) },
+    loadCatalog,
     scanIdentifier: createScanIdentifier(loadCatalog),
     scanTimeoutMs: SCAN_TIMEOUT_MS,
   };

@@ -1,6 +1,7 @@
-import type { Identification } from '@shelfwyrm/types';
+import type { Identification, ProductId } from '@shelfwyrm/types';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { Catalog } from './catalog/catalog';
 
 export interface Clock {
   /** Resolves to the current time in milliseconds since the Unix epoch. */
@@ -15,11 +16,34 @@ export interface ScanIdentifier {
   ) => Promise<Identification>;
 }
 
+export interface VerifiedPurchase {
+  /** The store's id for one payment; each renewal has its own. */
+  transactionId: string;
+  productId: ProductId;
+  /** The account token that the app attached to the purchase. */
+  userId: string;
+  /** The end of the paid period of a subscription; `null` for a scan pack. */
+  expiresAt: number | null;
+}
+
+export interface ReceiptVerifier {
+  /** Asks the store about `receipt`. Resolves to `null` when the store does not honor it. */
+  verifyReceipt: (receipt: string) => Promise<VerifiedPurchase | null>;
+}
+
+/** The adapters and settings that an operator supplies. `null` disables the feature that needs it. */
+export interface OperatorDependencies {
+  receiptVerifier: ReceiptVerifier | null;
+}
+
 /** Everything that an entry point supplies to `createFunctions`. */
-export interface ServerDependencies {
+export type ServerDependencies = BaseDependencies & OperatorDependencies;
+
+export interface BaseDependencies {
   firestore: Firestore;
   auth: Auth;
   clock: Clock;
+  loadCatalog: () => Promise<Catalog>;
   scanIdentifier: ScanIdentifier;
   scanTimeoutMs: number;
 }

@@ -6,4 +6,7 @@ import { createFunctions } from './createFunctions';
 // The build copies the catalog beside the bundle.
 const catalogDirectory = fileURLToPath(new URL('catalog', import.meta.url));
 
-export default createFunctions(createBaseDependencies(initializeApp(), catalogDirectory));
+export default createFunctions({
+  ...createBaseDependencies(initializeApp(), catalogDirectory),
+  receiptVerifier: null,
+});

@@ -1,10 +1,14 @@
 import type { z } from 'zod';
 import { accountCallables } from './account';
+import { catalogCallables } from './catalog';
+import { billingCallables } from './billing';
 import { scanCallables } from './scan';
 
 /** The request and response schema of every callable function, by function name. */
 export const callableSchemas = {
   ...accountCallables,
+  ...catalogCallables,
+  ...billingCallables,
   ...scanCallables,
 };
 

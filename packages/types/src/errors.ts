@@ -24,6 +24,10 @@ export const errorCodeSchema = z.enum([
   'scan_quota_exceeded',
   'scan_timeout',
   'scan_failed',
+  'billing_unavailable',
+  'purchase_failed',
+  'receipt_invalid',
+  'purchase_claimed',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

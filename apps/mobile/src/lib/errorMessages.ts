@@ -25,6 +25,10 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   scan_quota_exceeded: "You've used all your scans this month. Adding manually is always free.",
   scan_timeout: "The scan took too long, so it wasn't counted. Please try again.",
   scan_failed: "The scan didn't work, so it wasn't counted. Please try again.",
+  billing_unavailable: "Purchases aren't available in this version of the app.",
+  purchase_failed: "The purchase didn't finish. If you were charged, tap Restore purchases.",
+  receipt_invalid: "The store couldn't confirm that purchase.",
+  purchase_claimed: 'That purchase belongs to another Shelfwyrm account.',
 };
 
 export function getMessageForCode(code: ErrorCode): string {

@@ -21,6 +21,7 @@ export type RootStackParamList = {
   Scan: undefined;
   EditProfile: undefined;
   Suggestion: undefined;
+  Paywall: undefined;
 };
 
 export type ScreenProps<Route extends keyof RootStackParamList> = NativeStackScreenProps<

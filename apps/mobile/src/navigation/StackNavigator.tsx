@@ -10,6 +10,7 @@ import { ItemEditorScreen } from '@/screens/inventory/ItemEditorScreen';
 import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
 import { SuggestionScreen } from '@/screens/profile/SuggestionScreen';
 import { ScanScreen } from '@/screens/scan/ScanScreen';
+import { PaywallScreen } from '@/screens/scan/PaywallScreen';
 import { usePalette } from '@/theme/ThemeContext';
 import { TabNavigator } from './TabNavigator';
 
@@ -44,6 +45,7 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="Scan" component={ScanScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Suggestion" component={SuggestionScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

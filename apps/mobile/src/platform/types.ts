@@ -1,3 +1,4 @@
+import type { ProductId } from '@shelfwyrm/types';
 import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -87,8 +88,32 @@ export interface HttpResponse {
 /** Sends a binary request. Rejects only on a network failure or a timeout. */
 export type HttpTransport = (request: HttpRequest) => Promise<HttpResponse>;
 
-export interface Platform {
+export interface StoreProduct {
+  id: ProductId;
+  /** The store's localized price. */
+  priceLabel: string;
+}
+
+/** The app store's billing. A receipt is opaque to the app; the server verifies it. */
+export interface Billing {
+  products: () => Promise<StoreProduct[]>;
+  /** Attaches `userId` as the account token. Resolves to the receipt, or `null` when the user cancels. */
+  purchase: (productId: ProductId, userId: string) => Promise<string | null>;
+  /** Resolves, without a prompt, to the receipts of active subscriptions and unfinished purchases. */
+  restore: () => Promise<string[]>;
+  /** Tells the store that the server has granted the purchase. */
+  finish: (receipt: string) => Promise<void>;
+}
+
+/** The adapters for outside services. `null` disables the feature that needs it. */
+export interface ServiceAdapters {
   googleSignIn: GoogleSignIn;
+  billing: Billing | null;
+}
+
+export type Platform = DeviceAdapters & ServiceAdapters;
+
+export interface DeviceAdapters {
   storage: KeyValueStorage;
   network: NetworkMonitor;
   camera: Camera;

@@ -4,6 +4,7 @@ import { useScanUsage } from '@/api/account';
 import { useUser } from '@/auth/SessionContext';
 import { createRequiredContext } from '@/lib/createRequiredContext';
 import { useNow } from '@/lib/useNow';
+import { useAutomaticRestore } from '@/features/billing/usePurchases';
 
 const [ScanQuotaContext, useScanQuota] = createRequiredContext<ScanQuota>('ScanQuotaContext');
 export { useScanQuota };
@@ -13,11 +14,9 @@ export function ScanQuotaProvider({ children }: { children: ReactNode }): ReactN
   const user = useUser();
   const now = useNow();
   const usage = useScanUsage(user.id, getUsageMonth(now)).data;
-  return (
-    <ScanQuotaContext value={calculateScanQuota(user, usage?.used ?? 0, now)}>
-      {children}
-    </ScanQuotaContext>
-  );
+  const quota = calculateScanQuota(user, usage?.used ?? 0, now);
+  useAutomaticRestore(quota.chargeSource === 'premium');
+  return <ScanQuotaContext value={quota}>{children}</ScanQuotaContext>;
 }
 
 export function formatRemainingScans({ chargeSource, remainingScanCount }: ScanQuota): string {

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
-import type { Platform } from '../types';
+import type { DeviceAdapters, Platform } from '../types';
 import { camera } from './camera';
 import type { NativeConfig } from './config';
 import { getDeviceLocale } from './deviceLocale';
@@ -13,7 +13,7 @@ import { photoPicker } from './photoPicker';
 const DATABASE_NAME = 'shelfwyrm';
 
 /** Creates the adapters that need no configuration. */
-export function createDeviceAdapters(): Omit<Platform, 'googleSignIn'> {
+export function createDeviceAdapters(): DeviceAdapters {
   return {
     storage: createAsyncStorage(DATABASE_NAME),
     network: createNetworkMonitor(),
@@ -27,5 +27,9 @@ export function createDeviceAdapters(): Omit<Platform, 'googleSignIn'> {
 }
 
 export function createNativePlatform(config: Pick<NativeConfig, 'google'>): Platform {
-  return { ...createDeviceAdapters(), googleSignIn: createGoogleSignIn(config.google) };
+  return {
+    ...createDeviceAdapters(),
+    googleSignIn: createGoogleSignIn(config.google),
+    billing: null,
+  };
 }

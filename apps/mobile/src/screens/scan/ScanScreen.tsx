@@ -10,6 +10,7 @@ import { formatRemainingScans, useScanQuota } from '@/features/scan/ScanQuotaPro
 import { useScanner } from '@/features/scan/useScanner';
 import type { ScreenProps } from '@/lib/routes';
 import { useIsOnline } from '@/platform/useIsOnline';
+import { PaywallScreen } from './PaywallScreen';
 
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactNode {
   const quota = useScanQuota();
@@ -17,6 +18,10 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactNode {
   const scanner = useScanner((photoUri, identification) =>
     navigation.replace('ItemEditor', { mode: 'scan', photoUri, identification }),
   );
+
+  // The last scan is charged before its result arrives, so a running scan keeps the camera view.
+  if (quota.chargeSource === null && !scanner.isBusy && !scanner.retryScan)
+    return <PaywallScreen />;
   return (
     <Screen
       title="Smart Scan"

@@ -1,0 +1,89 @@
+import { SCAN_COUNT_BY_PACK } from '@shelfwyrm/types';
+import { useQuery } from '@tanstack/react-query';
+import Crown from 'lucide-react-native/icons/crown';
+import Layers from 'lucide-react-native/icons/layers';
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/Card';
+import { ListRow, type ListRowProps } from '@/components/ListRow';
+import { QueryPlaceholder } from '@/components/QueryView';
+import { Section } from '@/components/Section';
+import { Spinner } from '@/components/Spinner';
+import { Text } from '@/components/Text';
+import { getMessageForCode } from '@/lib/errorMessages';
+import { usePlatform } from '@/platform/PlatformContext';
+import type { Billing, StoreProduct } from '@/platform/types';
+import { usePurchase, useRestore } from './usePurchases';
+
+function describeStoreProduct({ id }: StoreProduct): ListRowProps {
+  const scanCount = SCAN_COUNT_BY_PACK[id];
+  if (scanCount)
+    return {
+      icon: Layers,
+      tone: 'info',
+      title: `${scanCount} scans`,
+      subtitle: 'Pay once. They never expire.',
+    };
+  return {
+    icon: Crown,
+    tone: 'accent',
+    title: `Premium, ${id === 'premium_yearly' ? 'yearly' : 'monthly'}`,
+    subtitle: 'Unlimited scans',
+  };
+}
+
+function StoreProducts({
+  billing,
+  hasPremium,
+}: {
+  billing: Billing;
+  hasPremium: boolean;
+}): ReactNode {
+  const products = useQuery({ queryKey: ['storeProducts'], queryFn: billing.products });
+  const purchase = usePurchase(billing);
+  const restore = useRestore(billing);
+
+  if (!products.data) return <QueryPlaceholder query={products} />;
+  return (
+    <>
+      <Section title="More scans" footnote="Premium renews until you cancel it in your app store.">
+        <RowGroup>
+          {products.data
+            .filter(({ id }) => !hasPremium || id in SCAN_COUNT_BY_PACK)
+            .map((product) => (
+              <ListRow
+                key={product.id}
+                {...describeStoreProduct(product)}
+                trailing={
+                  purchase.isPending && purchase.variables === product.id ? (
+                    <Spinner />
+                  ) : (
+                    <Text variant="figure" color="accent">
+                      {product.priceLabel}
+                    </Text>
+                  )
+                }
+                onPress={purchase.isPending ? undefined : () => purchase.mutate(product.id)}
+              />
+            ))}
+        </RowGroup>
+      </Section>
+      <Button
+        label="Restore purchases"
+        variant="plain"
+        isLoading={restore.isPending}
+        onPress={restore.mutate}
+      />
+    </>
+  );
+}
+
+export function ProductList({ hasPremium }: { hasPremium: boolean }): ReactNode {
+  const { billing } = usePlatform();
+  return billing ? (
+    <StoreProducts billing={billing} hasPremium={hasPremium} />
+  ) : (
+    <Banner message={getMessageForCode('billing_unavailable')} />
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Text } from '@/components/Text';
+import { ProductList } from '@/features/billing/ProductList';
+import { ScanQuotaCard } from '@/features/billing/ScanQuotaCard';
+import { ManualEntryButton } from '@/features/scan/ManualEntryButton';
+import { useScanQuota } from '@/features/scan/ScanQuotaProvider';
+
+export function PaywallScreen(): ReactNode {
+  const { chargeSource } = useScanQuota();
+  return (
+    <Screen title="Premium and scan packs">
+      <ScrollBody footer={<ManualEntryButton />}>
+        {chargeSource === null && (
+          <Text role="heading" variant="title">
+            You've used this month's free scans
+          </Text>
+        )}
+        <ScanQuotaCard />
+        <ProductList hasPremium={chargeSource === 'premium'} />
+      </ScrollBody>
+    </Screen>
+  );
+}
