@@ -11,8 +11,15 @@ import { getSecondaryFields, PRIMARY_FIELDS } from './fieldLayout';
 import { ItemTextField } from './ItemTextField';
 import { OwnershipFields } from './OwnershipFields';
 import type { ItemForm } from './useItemForm';
+import { DuplicateBanner } from './DuplicateBanner';
+import { NameField } from './NameField';
 
-export function ItemFormFields({ form }: { form: ItemForm }): ReactNode {
+interface ItemFormFieldsProps {
+  form: ItemForm;
+  shouldDetectDuplicates: boolean;
+}
+
+export function ItemFormFields({ form, shouldDetectDuplicates }: ItemFormFieldsProps): ReactNode {
   const category = useFieldBinding(form.control, 'category');
   const photos = useFieldBinding(form.control, 'photos');
   const army = useFieldBinding(form.control, 'armyId');
@@ -31,7 +38,8 @@ export function ItemFormFields({ form }: { form: ItemForm }): ReactNode {
         isUncertain={form.uncertainFields.includes('category')}
         {...category}
       />
-      <ItemTextField form={form} name="name" />
+      <NameField form={form} />
+      {shouldDetectDuplicates && <DuplicateBanner form={form} />}
       <PhotosField photos={photos.value} onChange={photos.onChange} />
       {primaryFields.map((name) => (
         <ItemTextField key={name} form={form} name={name} />

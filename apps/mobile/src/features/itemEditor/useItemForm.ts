@@ -5,6 +5,7 @@ import {
   itemContentSchema,
   type Item,
   type ItemContent,
+  type ProductFields,
 } from '@shelfwyrm/types';
 import { useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -23,6 +24,7 @@ export interface ItemForm extends UseFormReturn<ItemFormValues, unknown, ItemFor
   initialContent: ItemContent;
   /** The fields that a scan filled with low confidence and the user has not changed. */
   uncertainFields: readonly string[];
+  scanAlternatives: readonly ProductFields[];
 }
 
 function createInitialContent(params: ItemEditorParams, sourceItem: Item | undefined): ItemContent {
@@ -51,5 +53,6 @@ export function useItemForm(params: ItemEditorParams): ItemForm {
   const uncertainFields = Object.entries(confidence ?? {})
     .filter(([field, score]) => score < CONFIDENCE_THRESHOLD && !(field in dirtyFields))
     .map(([field]) => field);
-  return { ...form, initialContent, uncertainFields };
+  const scanAlternatives = params.mode === 'scan' ? params.identification.alternatives : [];
+  return { ...form, initialContent, uncertainFields, scanAlternatives };
 }

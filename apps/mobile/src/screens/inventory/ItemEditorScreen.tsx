@@ -95,7 +95,7 @@ export function ItemEditorScreen({
             hasUncertainFields={form.uncertainFields.length > 0}
           />
         )}
-        <ItemFormFields form={form} />
+        <ItemFormFields form={form} shouldDetectDuplicates={!('itemId' in params)} />
       </ScrollBody>
       <DiscardGuard isDirty={form.formState.isDirty || params.mode === 'scan'} />
     </Screen>

@@ -1,0 +1,22 @@
+import { productFieldsSchema, type ProductFields } from '@shelfwyrm/types';
+import { useWatch } from 'react-hook-form';
+import type { ItemForm } from './useItemForm';
+
+const PRODUCT_FIELD_NAMES = productFieldsSchema.keyof().options;
+
+/** Returns the product that the form currently describes. */
+export function useFormProduct({ control }: ItemForm): ProductFields {
+  const values = useWatch({ control, name: PRODUCT_FIELD_NAMES });
+  return Object.fromEntries(
+    PRODUCT_FIELD_NAMES.map((name, index) => [name, values[index]]),
+  ) as ProductFields;
+}
+
+/** Fills the form from `product`. Where the catalog has no value, only text that the user typed is kept. */
+export function applyProduct(form: ItemForm, product: ProductFields): void {
+  for (const name of PRODUCT_FIELD_NAMES) {
+    if (product[name] === null && form.getFieldState(name).isTouched) continue;
+    form.setValue(name, product[name] ?? '', { shouldDirty: true });
+  }
+  form.clearErrors(PRODUCT_FIELD_NAMES);
+}

@@ -1,0 +1,54 @@
+import type { ProductFields } from '@shelfwyrm/types';
+import { tokenizeText } from './text';
+import { normalizePaintBrand } from './vocabulary';
+
+const DISTINGUISHING_FIELDS = [
+  'brand',
+  'line',
+  'productCode',
+  'edition',
+  'system',
+  'faction',
+] as const;
+
+/** A product's normalized fields. An empty string is unknown. */
+type ProductIdentity = Record<(typeof DISTINGUISHING_FIELDS)[number] | 'name' | 'barcode', string>;
+
+const identityByProduct = new WeakMap<ProductFields, ProductIdentity>();
+
+function createKey(text: string | null): string {
+  return tokenizeText(text ?? '').join('');
+}
+
+function getIdentity(product: ProductFields): ProductIdentity {
+  const identity = identityByProduct.get(product) ?? {
+    name: createKey(product.name),
+    brand: createKey(product.brand && normalizePaintBrand(product.brand)),
+    line: createKey(product.line),
+    productCode: createKey(product.productCode).replace(/\W/g, ''),
+    edition: createKey(product.edition).replace(/edition$/, ''),
+    system: createKey(product.system),
+    faction: createKey(product.faction),
+    // A UPC-A equals the EAN-13 with a leading zero.
+    barcode: createKey(product.barcode).replace(/^0+/, ''),
+  };
+  identityByProduct.set(product, identity);
+  return identity;
+}
+
+/**
+ * Two products are the same when they share a barcode, a brand and product code, or a name with no
+ * conflicting brand, line, code, edition, system or faction.
+ */
+export function isSameProduct(firstProduct: ProductFields, secondProduct: ProductFields): boolean {
+  if (firstProduct.category !== secondProduct.category) return false;
+  const first = getIdentity(firstProduct);
+  const second = getIdentity(secondProduct);
+  const isShared = (field: keyof ProductIdentity): boolean =>
+    first[field] !== '' && first[field] === second[field];
+  if (isShared('barcode') || (isShared('productCode') && isShared('brand'))) return true;
+  return (
+    isShared('name') &&
+    DISTINGUISHING_FIELDS.every((field) => !first[field] || !second[field] || isShared(field))
+  );
+}

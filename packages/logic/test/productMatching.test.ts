@@ -1,0 +1,27 @@
+import { createItemContent } from '@shelfwyrm/types';
+import { expect, it } from 'vitest';
+import { isSameProduct } from '../src';
+
+const createProduct = (fields) =>
+  createItemContent({ category: 'paint', name: 'Mephiston Red', ...fields });
+
+it.each([
+  [
+    { brand: 'Vallejo', name: 'Viking Grey', productCode: '72.483' },
+    { brand: 'vallejo', name: 'Gris Vikingo', productCode: '72483' },
+    true,
+  ],
+  [{ brand: 'Citadel Colour', line: 'Base' }, { brand: 'Warhammer Colour', line: 'BASE' }, true],
+  [{ barcode: '012345678905' }, { name: 'Other', barcode: '0012345678905' }, true],
+  [{ brand: 'Citadel', line: 'Base' }, {}, true],
+  [{ line: 'Base' }, { line: 'Air' }, false],
+  [{ name: 'Black', brand: 'Vallejo' }, { name: 'Black', brand: 'Army Painter' }, false],
+  [{ brand: 'Vallejo', productCode: '001' }, { brand: 'Reaper', productCode: '001' }, false],
+  [{ category: 'book', edition: '4th' }, { category: 'book', edition: '5th' }, false],
+  [{ category: 'book' }, { category: 'board_game' }, false],
+  [{ name: 'ウォー' }, { name: 'кодекс' }, false],
+  [{ name: '' }, { name: '' }, false],
+])('compares %j with %j as %s', (first, second, expected) => {
+  expect(isSameProduct(createProduct(first), createProduct(second))).toBe(expected);
+  expect(isSameProduct(createProduct(second), createProduct(first))).toBe(expected);
+});
