@@ -4,9 +4,13 @@ import { z } from 'zod';
 import { createCatalogEntry, formatCapacity } from './catalogEntry';
 
 const textCell = z.string().trim().max(LIMITS.nameLength);
-const requiredCell = textCell.min(1);
+const requiredCell = textCell.min(1, 'Expected a value');
 const optionalCell = textCell.optional().transform((text) => text || null);
-const numberCell = z.coerce.number().nonnegative().default(0);
+const numberCell = z
+  .string()
+  .regex(/^(\d{1,12}(\.\d+)?(e\+?0?\d)?)?$/i, 'Expected a number such as 1200 or 17.5')
+  .default('')
+  .transform(Number);
 const barcodesCell = z
   .string()
   .regex(/^[\dX -]*$/, 'Expected barcodes separated by spaces')
@@ -48,9 +52,14 @@ const paintRowSchema = z
   });
 
 const boardGameRowSchema = z
-  .object({ name: requiredCell, publisher: optionalCell, popularity: numberCell })
-  .transform(({ popularity, ...fields }) =>
-    createCatalogEntry({ category: 'board_game', ...fields }, { popularity }),
+  .object({
+    name: requiredCell,
+    publisher: optionalCell,
+    popularity: numberCell,
+    barcodes: barcodesCell,
+  })
+  .transform(({ popularity, barcodes, ...fields }) =>
+    createCatalogEntry({ category: 'board_game', ...fields }, { popularity, barcodes }),
   );
 
 const bookRowSchema = z

@@ -15,7 +15,7 @@ const WEIGHTS = {
   nameStart: 1,
   nameCoverage: 3,
   wholeName: 2,
-  typo: -12,
+  typo: -6,
   category: 4,
   brand: 4,
   starter: 2.5,
@@ -64,6 +64,8 @@ function createBrandKey(brand: string): string {
 export function createProductSuggester(catalog: Catalog): ProductSuggester {
   const matchEntries = createSuggestionIndex(catalog.entries);
   const keysByBrand = new Map<string, string>();
+  const findByCode = (text: string): readonly CatalogEntry[] =>
+    /\d/.test(text) ? catalog.findByProductCode(text) : [];
 
   return ({ query, category, brand }) => {
     const brandKey = brand ? createBrandKey(brand) : null;
@@ -86,11 +88,21 @@ export function createProductSuggester(catalog: Catalog): ProductSuggester {
 
     const terms = parseQueryTerms(query);
     if (terms.length === 0) return [];
-    for (const entry of catalog.findByProductCode(query)) addEntry(entry, WEIGHTS.identifier);
-    const addMatch = (match: EntryMatch): void => addEntry(match.entry, scoreMatch(match));
+    for (const entry of findByCode(query)) addEntry(entry, WEIGHTS.identifier);
+    // Among other words, a code is one term or two adjacent ones: `vallejo 70.950`, `tamiya xf-2`.
+    const codeEntries = new Set(
+      terms.flatMap((term, index) => [term, term + (terms[index + 1] ?? '')]).flatMap(findByCode),
+    );
+    const addMatch = (match: EntryMatch): void =>
+      addEntry(
+        match.entry,
+        scoreMatch(match) + (codeEntries.has(match.entry) ? WEIGHTS.identifier : 0),
+      );
     matchEntries(terms, 'exact', addMatch);
-    // A typo may be an exact match for an obscure product, which must not hide the intended one.
-    if (suggestions.length < MAX_SUGGESTION_COUNT) matchEntries(terms, 'approximate', addMatch);
+    // A typo may be an exact match in another category, which must not hide the intended product.
+    if (!suggestions.some(({ fields }) => fields.category === category)) {
+      matchEntries(terms, 'approximate', addMatch);
+    }
     return suggestions.map(({ fields }) => fields);
   };
 }

@@ -1,4 +1,5 @@
-import Papa from 'papaparse';
+import { countUsedCells, createNameKey, type CsvRow, parseCsvTable } from '@shelfwyrm/logic';
+import type { z } from 'zod';
 import type { CatalogEntry } from './catalogEntry';
 import { CATALOG_ROW_SCHEMAS, type CatalogFileName } from './catalogRowSchemas';
 
@@ -6,36 +7,71 @@ export interface ParsedCatalogFile {
   entries: CatalogEntry[];
   /** `lineNumber` is the 1-based line on which the row starts. */
   rejectedRows: { lineNumber: number; reason: string }[];
+  /** The header cells that name no column of the file's schema. */
+  ignoredColumns: string[];
+}
+
+/** Requires a parse with `reportInput`. */
+export function formatIssues({ issues }: z.ZodError): string {
+  return issues
+    .map(({ path, message, input }) => {
+      const value = typeof input === 'string' ? `=${JSON.stringify(input.slice(0, 60))}` : '';
+      return path.length > 0 ? `${path.join('.')}${value}: ${message}` : message;
+    })
+    .join('; ');
+}
+
+/** Returns the entry, or the reason for rejecting `row`. */
+export function parseCatalogRow(fileName: CatalogFileName, row: object): CatalogEntry | string {
+  const result = CATALOG_ROW_SCHEMAS[fileName].safeParse(row, { reportInput: true });
+  return result.success ? result.data : formatIssues(result.error);
+}
+
+function rejectFile(lineNumber: number, reason: string): ParsedCatalogFile {
+  return { entries: [], rejectedRows: [{ lineNumber, reason }], ignoredColumns: [] };
 }
 
 export function parseCatalogFile(fileName: CatalogFileName, csvText: string): ParsedCatalogFile {
-  const { data: rows, errors } = Papa.parse<string[]>(csvText, { delimiter: ',' });
-  const syntaxErrors = new Map(errors.map((error) => [error.row, error.message]));
-  const [columnNames = []] = rows;
-  const parsedFile: ParsedCatalogFile = { entries: [], rejectedRows: [] };
+  const columns = Object.entries<z.ZodType>(CATALOG_ROW_SCHEMAS[fileName].in.shape).map(
+    ([name, schema]) => ({ name, schema, key: createNameKey(name) }),
+  );
+  const requiredColumns = columns.filter(({ schema }) => !schema.safeParse(undefined).success);
+  const table = parseCsvTable(csvText, (cells) => {
+    const cellKeys = cells.map(createNameKey);
+    return requiredColumns.every(({ key }) => cellKeys.includes(key));
+  });
+  if (!table) {
+    const columnNames = requiredColumns.map(({ name }) => name).join(', ');
+    return rejectFile(1, `No header row has the required columns: ${columnNames}`);
+  }
 
-  /** Returns the entry, or the reason for rejecting the row. */
-  const parseRow = (cells: string[]): CatalogEntry | string => {
-    if (cells.length !== columnNames.length) {
-      return `Expected ${columnNames.length} cells, received ${cells.length}`;
+  const { header, rows } = table;
+  const headerKeys = header.cells.map(createNameKey);
+  const presentColumns = columns
+    .map(({ name, key }) => ({ name, key, index: headerKeys.indexOf(key) }))
+    .filter(({ index }) => index >= 0);
+  const duplicate = presentColumns.find(({ key, index }) => headerKeys.includes(key, index + 1));
+  if (duplicate) return rejectFile(header.lineNumber, `Duplicate column: ${duplicate.name}`);
+
+  const columnCount = countUsedCells(header.cells);
+  const parseRow = ({ cells, syntaxError }: CsvRow): CatalogEntry | string => {
+    if (syntaxError) return syntaxError;
+    if (cells.length < columnCount || countUsedCells(cells) > columnCount) {
+      return `Expected ${columnCount} cells, received ${cells.length}`;
     }
-    const row = Object.fromEntries(columnNames.map((name, index) => [name, cells[index]]));
-    const result = CATALOG_ROW_SCHEMAS[fileName].safeParse(row);
-    return result.success
-      ? result.data
-      : result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('; ');
+    const row: Record<string, string | undefined> = {};
+    for (const { name, index } of presentColumns) row[name] = cells[index]?.trim();
+    return parseCatalogRow(fileName, row);
   };
 
-  let lineNumber = 1;
-  rows.forEach((cells, rowIndex) => {
-    const rowText = cells.join('');
-    if (rowIndex > 0 && rowText.trim() !== '') {
-      const outcome = syntaxErrors.get(rowIndex) ?? parseRow(cells);
-      if (typeof outcome === 'string')
-        parsedFile.rejectedRows.push({ lineNumber, reason: outcome });
-      else parsedFile.entries.push(outcome);
-    }
-    lineNumber += rowText.split('\n').length;
-  });
+  const ignoredColumns = header.cells.filter(
+    (cell, cellIndex) => cell.trim() && !presentColumns.some(({ index }) => index === cellIndex),
+  );
+  const parsedFile: ParsedCatalogFile = { entries: [], rejectedRows: [], ignoredColumns };
+  for (const row of rows) {
+    const outcome = parseRow(row);
+    if (typeof outcome !== 'string') parsedFile.entries.push(outcome);
+    else parsedFile.rejectedRows.push({ lineNumber: row.lineNumber, reason: outcome });
+  }
   return parsedFile;
 }

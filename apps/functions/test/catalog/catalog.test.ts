@@ -1,27 +1,17 @@
-import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { findPaintBrand, findPaintLine } from '@shelfwyrm/logic';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createCatalog } from '../../src/catalog/catalog';
 import type { CatalogEntry } from '../../src/catalog/catalogEntry';
 import { createCatalogLoader } from '../../src/catalog/catalogLoader';
 import { parseCatalogFile } from '../../src/catalog/parseCatalogFile';
+import { writeCatalogFiles } from './writeCatalogFiles';
 
 const PAINTS_CSV = `brand,line,name,code,colorHex,capacityMl,barcodes
 Warhammer Colour,Base,Harbour Blue,,#102040,12,0012345678905
 Vallejo,Model Color,Lamp Black,70.950,,,
 The Army Painter,Speedpaint Set 2.0,Marsh Green,WP2999P,,18,`;
-
-async function writeCatalogFiles(files: Record<string, string>) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'catalog-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  for (const [relativePath, content] of Object.entries(files)) {
-    await mkdir(path.join(directory, path.dirname(relativePath)), { recursive: true });
-    await writeFile(path.join(directory, relativePath), content);
-  }
-  return directory;
-}
 
 function listNames(entries: readonly CatalogEntry[]) {
   return entries.map(({ fields }) => fields.name);
@@ -117,4 +107,25 @@ describe('starter paints', () => {
       [],
     );
   });
+});
+
+describe('starter catalog', () => {
+  it.each([
+    ['board-games.csv', 200],
+    ['books.csv', 100],
+    ['miniatures.csv', 100],
+  ] as const)(
+    '%s has distinct names and barcodes in at least %i rows',
+    async (fileName, minRowCount) => {
+      const filePath = path.join(import.meta.dirname, '../../catalog/starter', fileName);
+      const { entries, rejectedRows } = parseCatalogFile(
+        fileName,
+        await readFile(filePath, 'utf8'),
+      );
+      expect(rejectedRows).toEqual([]);
+      const keys = [...listNames(entries), ...entries.flatMap(({ barcodes }) => barcodes)];
+      expect(entries.length).toBeGreaterThanOrEqual(minRowCount);
+      expect([...new Set(keys)]).toEqual(keys);
+    },
+  );
 });

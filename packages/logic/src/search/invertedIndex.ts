@@ -7,6 +7,7 @@ const DIGIT_PATTERN = /\d/;
 
 interface PostingList {
   word: string;
+  letterMask: number;
   documentIds: number[];
 }
 
@@ -26,6 +27,13 @@ export interface InvertedIndex {
   matchTerms: (terms: readonly string[], mode: 'exact' | 'approximate') => TermMatches;
 }
 
+/** Hashes each character of `word` to one of 30 bits. */
+function createLetterMask(word: string): number {
+  let mask = 0;
+  for (let index = 0; index < word.length; index += 1) mask |= 1 << (word.charCodeAt(index) % 30);
+  return mask;
+}
+
 export function createInvertedIndex(): InvertedIndex {
   const listsByWord = new Map<string, PostingList>();
   const listsByCode = new Map<string, PostingList>();
@@ -35,7 +43,7 @@ export function createInvertedIndex(): InvertedIndex {
   let documentCount = 0;
 
   function createList(word: string): PostingList {
-    const list = { word, documentIds: [] };
+    const list = { word, letterMask: createLetterMask(word), documentIds: [] };
     if (UNSPACED_SCRIPT_PATTERN.test(word)) unspacedLists.push(list);
     else getOrCreate(listsByInitial, word.charAt(0), (): PostingList[] => []).push(list);
     return list;
@@ -55,7 +63,12 @@ export function createInvertedIndex(): InvertedIndex {
 
   function findApproximateLists(term: string): PostingList[] {
     if (DIGIT_PATTERN.test(term)) return [];
-    return alphabeticLists.filter(({ word }) => isApproximateMatch(term, word));
+    const termMask = createLetterMask(term);
+    return alphabeticLists.filter(({ word, letterMask }) => {
+      // One edit adds at most one letter that `word` lacks.
+      const missingMask = termMask & ~letterMask;
+      return (missingMask & (missingMask - 1)) === 0 && isApproximateMatch(term, word);
+    });
   }
 
   return {

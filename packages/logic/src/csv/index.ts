@@ -1,0 +1,2 @@
+export * from './parseCsvRows';
+export * from './parseCsvTable';

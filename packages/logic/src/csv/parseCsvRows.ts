@@ -1,0 +1,56 @@
+import Papa from 'papaparse';
+
+const LINE_BREAK_PATTERN = /\r\n?/g;
+// After each quoted cell Papa Parse searches the rest of its input for a delimiter, which takes
+// quadratic time on a single-column file unless the input is split into chunks.
+const CHUNK_LENGTH = 65_536;
+// An incomplete row is parsed again with each chunk, so its length must be bounded.
+const MAX_ROW_LENGTH = 2 * CHUNK_LENGTH;
+
+export interface CsvRow {
+  /** Untrimmed, with line breaks normalized to LF. */
+  cells: string[];
+  /** The 1-based line on which the row starts. */
+  lineNumber: number;
+  /** Describes malformed quoting or an overlong row. Either may consume the rest of the file. */
+  syntaxError: string | null;
+}
+
+/** Returns the number of cells up to and including the last one that is not blank. */
+export function countUsedCells(cells: readonly string[]): number {
+  let cellCount = cells.length;
+  while (cells[cellCount - 1]?.trim() === '') cellCount -= 1;
+  return cellCount;
+}
+
+/** Returns the non-blank rows of `csvText`. Papa Parse detects the delimiter if it is omitted. */
+export function parseCsvRows(csvText: string, delimiter?: string): CsvRow[] {
+  const rows: CsvRow[] = [];
+  let lineNumber = 1;
+  let incompleteRowLength = 0;
+  const config: Papa.ParseConfig<string[]> &
+    Pick<Papa.ParseLocalConfig<string[]>, 'chunk' | 'chunkSize'> = {
+    delimiter,
+    newline: '\n',
+    chunkSize: CHUNK_LENGTH,
+    chunk: (_, parser) => {
+      if (incompleteRowLength >= MAX_ROW_LENGTH) {
+        const syntaxError = `Row exceeds ${MAX_ROW_LENGTH} characters; a quote may be unterminated`;
+        rows.push({ cells: [], lineNumber, syntaxError });
+        parser.abort();
+      }
+      incompleteRowLength += CHUNK_LENGTH;
+    },
+    step: ({ data: cells, errors }) => {
+      incompleteRowLength = 0;
+      const syntaxError = errors.find(({ type }) => type === 'Quotes')?.message ?? null;
+      if (syntaxError || countUsedCells(cells) > 0) rows.push({ cells, lineNumber, syntaxError });
+      lineNumber += 1;
+      for (const cell of cells) {
+        if (cell.includes('\n')) lineNumber += cell.split('\n').length - 1;
+      }
+    },
+  };
+  Papa.parse(csvText.replace(LINE_BREAK_PATTERN, '\n'), config);
+  return rows;
+}
