@@ -6,7 +6,7 @@ const MAX_DECODED_SIDE = 1600;
 
 /** Opaque 8-bit sRGB pixels in row-major RGBA order. */
 export interface Bitmap {
-  data: Uint8ClampedArray;
+  data: Uint8ClampedArray<ArrayBuffer>;
   width: number;
   height: number;
 }

@@ -15,7 +15,8 @@ const loadReader = memoizeLoader(async () => {
 /** Returns the distinct EAN, UPC and ISBN numbers in `bitmap` whose check digit is valid. */
 export async function readBarcodes(bitmap: Bitmap): Promise<string[]> {
   const reader = await loadReader();
-  const results = await reader.readBarcodes(bitmap, {
+  const imageData = { ...bitmap, colorSpace: 'srgb' } as const;
+  const results = await reader.readBarcodes(imageData, {
     formats: ['EAN13', 'EAN8', 'UPCA', 'UPCE'],
     tryHarder: true,
     tryInvert: false,

@@ -9,8 +9,8 @@ export type { TextLine };
 /** The fine scale separates small print; the coarse scale keeps display type in one piece. */
 const DETECTION_LONG_SIDES = [640, 320];
 /** Total recognition input width per image. It bounds the latency on a page of small print. */
-const INPUT_WIDTH_BUDGET = 3_600;
-const REREAD_WIDTH_BUDGET = 1_800;
+const INPUT_WIDTH_BUDGET = 3_000;
+const REREAD_WIDTH_BUDGETS = { upright: 1_000, sideways: 1_600 };
 const REREAD_LONG_SIDE = 448;
 /** Added to the width of each box, in line heights. */
 const REREAD_EXTENSION = 2;
@@ -21,6 +21,8 @@ const MIN_CONFIDENCE = 0.5;
 const ORIENTED_CONFIDENCE = 0.85;
 /** A line at this confidence is not read again from the other scale's box. */
 const FINAL_CONFIDENCE = 0.96;
+/** Only the largest lines are tried upside down; small print is illegible either way. */
+const MAX_UNORIENTED_LINE_COUNT = 3;
 
 function isSameArea(first: TextBox, second: TextBox): boolean {
   const widthRatio = Math.min(first.width, second.width) / Math.max(first.width, second.width);
@@ -72,11 +74,12 @@ async function recognizeBoxes(
     return recognizeLine(models, bitmap, box);
   };
   for (const box of prioritizeBoxes(boxes)) {
-    if (remainingWidth <= 0) break;
-    if (hasFinalReading(box, lines)) continue;
+    if (calculateInputWidth(box) > remainingWidth || hasFinalReading(box, lines)) continue;
     const voteCount = countDirectionVotes(box, lines);
     let line = await readBox(voteCount < 0 ? reverseBox(box) : box);
-    const isDirectionUnknown = isVertical(box) || (voteCount <= 0 && box.width > 2 * box.height);
+    const isDirectionUnknown =
+      isVertical(box) ||
+      (voteCount <= 0 && box.width > 2 * box.height && lines.length < MAX_UNORIENTED_LINE_COUNT);
     if (line.confidence < ORIENTED_CONFIDENCE && isDirectionUnknown) {
       const reversedLine = await readBox(reverseBox(line.box));
       if (reversedLine.confidence > line.confidence + (isVertical(box) ? 0 : 0.15))
@@ -133,21 +136,21 @@ export async function rereadTextArea(
   signal?.throwIfAborted();
   const models = await loadOcrModels();
   const view = { source: findTextArea(bitmap, lines), longSide: REREAD_LONG_SIDE };
-  const uprightBoxes = await detectTextBoxes(models, bitmap, view);
-  const sidewaysBoxes = await detectTextBoxes(models, bitmap, { ...view, isSideways: true });
-  const boxes = [
-    ...uprightBoxes.filter((box) => !isVertical(box)),
-    ...sidewaysBoxes.filter(isVertical),
-  ]
-    .filter((box) => !hasFinalReading(box, lines))
-    // The detector cuts off the faint ends of a line, which the recognizer can often still read.
-    .map((box) => ({ ...box, width: box.width + REREAD_EXTENSION * box.height }));
-  return recognizeBoxes(bitmap, boxes, REREAD_WIDTH_BUDGET, signal);
+  const newLines: TextLine[] = [];
+  for (const isSideways of [false, true]) {
+    const boxes = (await detectTextBoxes(models, bitmap, { ...view, isSideways }))
+      .filter((box) => isVertical(box) === isSideways && !hasFinalReading(box, lines))
+      // The detector cuts off the faint ends of a line, which the recognizer can often still read.
+      .map((box) => ({ ...box, width: box.width + REREAD_EXTENSION * box.height }));
+    const widthBudget = REREAD_WIDTH_BUDGETS[isSideways ? 'sideways' : 'upright'];
+    newLines.push(...(await recognizeBoxes(bitmap, boxes, widthBudget, signal)));
+  }
+  return newLines;
 }
 
 /** Keeps the best reading of each area: the longest, weighted by confidence. */
 export function removeOverlappingLines(lines: TextLine[]): TextLine[] {
-  const scoreLine = (line: TextLine): number => line.text.length * line.confidence ** 5;
+  const scoreLine = (line: TextLine): number => line.text.length * line.confidence ** 8;
   const keptLines: TextLine[] = [];
   for (const line of lines.toSorted((first, second) => scoreLine(second) - scoreLine(first))) {
     const isCovered = keptLines.some(

@@ -42,6 +42,8 @@ export const MAJOR_MINIATURE_BRANDS: readonly PaintBrand[] = [
         'Speedpaint 2.0',
         'Speedpaint Set',
         'Speedpaint Set 2.0',
+        // The byline above the logo, which would otherwise read as the Warpaints line.
+        'Warpaint by',
       ),
       defineLine('Speedpaint Marker', 'contrast', null),
       defineLine('Warpaints Air', 'acrylic', 18),

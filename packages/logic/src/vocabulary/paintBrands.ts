@@ -3,6 +3,7 @@ import { INDIE_MINIATURE_BRANDS } from './indieMiniatureBrands';
 import { MAJOR_MINIATURE_BRANDS } from './majorMiniatureBrands';
 import type { PaintBrand, PaintLine } from './paintBrand';
 import { SCALE_MODEL_BRANDS } from './scaleModelBrands';
+import type { VocabularyTerm } from './term';
 
 export const PAINT_BRANDS: readonly PaintBrand[] = [
   ...MAJOR_MINIATURE_BRANDS,
@@ -15,13 +16,11 @@ export function createNameKey(name: string): string {
   return tokenizeText(name).join('');
 }
 
-export function listSpellings(term: PaintBrand | PaintLine): string[] {
+export function listSpellings(term: VocabularyTerm): string[] {
   return [term.name, ...term.aliases];
 }
 
-function indexBySpelling<Term extends PaintBrand | PaintLine>(
-  terms: readonly Term[],
-): Map<string, Term> {
+function indexBySpelling<Term extends VocabularyTerm>(terms: readonly Term[]): Map<string, Term> {
   return new Map(
     terms.flatMap((term) =>
       listSpellings(term).map((spelling) => [createNameKey(spelling), term] as const),

@@ -7,21 +7,17 @@ const LOOKALIKE_PENALTY = 0.2;
 const TRUNCATION_PENALTY = 0.3;
 const LOOKALIKE_GROUPS = ['o0dq', 'il1tj', 's5', 'b8', 'gc', 'ec', 'ef', 'uv', 'vy', 'mnh', 'z2'];
 
-const LOOKALIKE_PAIRS = new Set(
-  LOOKALIKE_GROUPS.flatMap((group) =>
-    [...group].flatMap((first) =>
-      [...group].map((second) => encodePair(first.charCodeAt(0), second.charCodeAt(0))),
-    ),
+/** Bit N is set for the character codes in group N of `LOOKALIKE_GROUPS`. */
+const LOOKALIKE_MASKS = Uint16Array.from({ length: 128 }, (_, code) =>
+  LOOKALIKE_GROUPS.reduce(
+    (mask, group, index) => mask | (Number(group.includes(String.fromCharCode(code))) << index),
+    0,
   ),
 );
 
-function encodePair(firstCode: number, secondCode: number): number {
-  return firstCode * 0x10000 + secondCode;
-}
-
 function scoreCharacters(firstCode: number, secondCode: number): number {
   if (firstCode === secondCode) return 1;
-  return LOOKALIKE_PAIRS.has(encodePair(firstCode, secondCode))
+  return (LOOKALIKE_MASKS[firstCode] ?? 0) & (LOOKALIKE_MASKS[secondCode] ?? 0)
     ? -LOOKALIKE_PENALTY
     : -EDIT_PENALTY;
 }

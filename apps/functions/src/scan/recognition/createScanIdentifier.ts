@@ -4,9 +4,11 @@ import type { ScanIdentifier } from '../../dependencies';
 import { type Bitmap, decodeBitmap } from '../../vision/bitmap';
 import { readBarcodes } from '../../vision/readBarcodes';
 import { readTextLines, rereadTextArea, type TextLine } from '../../vision/readTextLines';
+import { correctSpelling, getLexicon } from './correctSpelling';
 import { identifyPaint } from './identifyPaint';
 import { identifyTitle } from './identifyTitle';
 import { matchBarcode } from './matchBarcode';
+import { readPrintedBarcodes } from './readPrintedBarcodes';
 import {
   CONFIDENCE,
   createResult,
@@ -30,13 +32,17 @@ function isCertain(hypothesis: Hypothesis | undefined): boolean {
 /** Prefers the reading as a paint, unless only the reading as a title is confident. */
 function interpretLines(
   catalog: Catalog,
-  lines: TextLine[],
+  rawLines: TextLine[],
   bitmap: Bitmap,
 ): Hypothesis | undefined {
+  const lines = rawLines.map((line) => correctSpelling(line, getLexicon(catalog)));
   const paint = identifyPaint(catalog, lines, bitmap);
   if ((paint?.result.confidence.name ?? 0) >= CONFIDENCE_THRESHOLD) return paint;
-  const title = identifyTitle(catalog, lines);
-  return !paint || isCertain(title) ? title : paint;
+  const title = identifyTitle(catalog, lines, bitmap);
+  const { name = 0, category = 0 } = title?.result.confidence ?? {};
+  // Beside a paint maker's logo, a title must be exact or its category printed.
+  const isConclusive = !paint?.result.fields.brand || Math.max(name, category) >= CONFIDENCE.strong;
+  return !paint || (name >= CONFIDENCE_THRESHOLD && isConclusive) ? title : paint;
 }
 
 /** A second pass helps with a paint's small print and with an image that has no legible title. */
@@ -54,15 +60,12 @@ async function identifyByText(
   catalog: Catalog,
   bitmap: Bitmap,
   signal: AbortSignal,
-): Promise<Hypothesis | undefined> {
+): Promise<{ lines: TextLine[]; hypothesis: Hypothesis | undefined }> {
   const lines = await readTextLines(bitmap, signal);
   const hypothesis = interpretLines(catalog, lines, bitmap);
-  if (!shouldReread(hypothesis, lines)) return hypothesis;
-  return interpretLines(
-    catalog,
-    [...lines, ...(await rereadTextArea(bitmap, lines, signal))],
-    bitmap,
-  );
+  if (!shouldReread(hypothesis, lines)) return { lines, hypothesis };
+  lines.push(...(await rereadTextArea(bitmap, lines, signal)));
+  return { lines, hypothesis: interpretLines(catalog, lines, bitmap) };
 }
 
 async function identifyBitmap(
@@ -70,21 +73,22 @@ async function identifyBitmap(
   bitmap: Bitmap,
   signal: AbortSignal,
 ): Promise<Hypothesis | undefined> {
-  const barcodes = await readBarcodes(bitmap);
-  const barcodeHypothesis = matchBarcode(catalog, barcodes);
-  if (isCertain(barcodeHypothesis)) return barcodeHypothesis;
+  const decodedBarcodes = await readBarcodes(bitmap);
+  const decodedHypothesis = matchBarcode(catalog, decodedBarcodes);
+  if (isCertain(decodedHypothesis)) return decodedHypothesis;
 
-  const textHypothesis = await identifyByText(catalog, bitmap, signal);
-  if (barcodeHypothesis && !isCertain(textHypothesis)) return barcodeHypothesis;
+  const { lines, hypothesis } = await identifyByText(catalog, bitmap, signal);
+  const barcodes = decodedBarcodes.length > 0 ? decodedBarcodes : readPrintedBarcodes(lines);
+  const barcodeHypothesis = matchBarcode(catalog, barcodes);
+  if (isCertain(barcodeHypothesis) || (barcodeHypothesis && !isCertain(hypothesis)))
+    return barcodeHypothesis;
   const [barcode] = barcodes;
-  if (!barcode) return textHypothesis;
+  if (!barcode) return hypothesis;
   const category = ISBN_PATTERN.test(barcode) ? 'book' : undefined;
+  const confidence = decodedBarcodes.length > 0 ? CONFIDENCE.certain : CONFIDENCE.likely;
   return {
-    result: mergeResults(
-      textHypothesis?.result,
-      createResult({ barcode, category }, CONFIDENCE.certain),
-    ),
-    candidates: textHypothesis?.candidates ?? [],
+    result: mergeResults(hypothesis?.result, createResult({ barcode, category }, confidence)),
+    candidates: hypothesis?.candidates ?? [],
   };
 }
 

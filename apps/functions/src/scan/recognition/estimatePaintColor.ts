@@ -3,10 +3,10 @@ import { type TextBox, toImagePoint } from '../../vision/ocr/textBox';
 
 const GRID_SIZE = 48;
 /** Height of the sampled strip in line heights; it covers the swatch and the bottle. */
-const STRIP_HEIGHT = 14;
+const STRIP_HEIGHT = 20;
 const BIN_SHIFT = 5;
 /** Keeps a weight for neutral pixels, so that a black or gray paint still gets a color. */
-const NEUTRAL_WEIGHT = 12;
+const NEUTRAL_WEIGHT = 250;
 
 /** Returns the dominant color around `nameBox` as `#RRGGBB`, favoring near and saturated pixels. */
 export function estimatePaintColor(bitmap: Bitmap, nameBox: TextBox): string | undefined {
@@ -23,7 +23,7 @@ export function estimatePaintColor(bitmap: Bitmap, nameBox: TextBox): string | u
     const byteOffset = (Math.floor(y) * bitmap.width + Math.floor(x)) * CHANNEL_COUNT;
     const channels = [...bitmap.data.subarray(byteOffset, byteOffset + 3)];
     const chroma = Math.max(...channels) - Math.min(...channels);
-    const weight = (NEUTRAL_WEIGHT + chroma) / (1 + (offsetY * STRIP_HEIGHT) ** 2);
+    const weight = (NEUTRAL_WEIGHT + chroma ** 2) / (1 + Math.abs(offsetY * STRIP_HEIGHT));
     const binKey = channels.map((value) => value >> BIN_SHIFT).join();
     const bin = bins.get(binKey);
     bins.set(binKey, {

@@ -8,7 +8,12 @@ import { type PaintLabel, readPaintLabel } from './paintLabel';
 import { rankPaints } from './rankPaints';
 import { CONFIDENCE, createResult, type Hypothesis, mergeResults } from './scanResults';
 import { selectCatalogPaint } from './selectCatalogPaint';
-import { LEGIBLE_CONFIDENCE, listTextBlocks, type TextBlock } from './textBlocks';
+import {
+  compareReadingOrder,
+  LEGIBLE_CONFIDENCE,
+  listTextBlocks,
+  type TextBlock,
+} from './textBlocks';
 
 const LEGIBLE_CAPACITY_CONFIDENCE = 0.85;
 const MIN_PROMINENCE_RATIO = 1.3;
@@ -25,17 +30,28 @@ function hasWrappedName({ lines, productCode }: PaintLabel): boolean {
   );
 }
 
+/** An unknown brand is the upper of the two most prominent blocks, if both are legible. */
+function findBrandBlock(blocks: TextBlock[]): TextBlock | undefined {
+  const [first, second] = blocks
+    .slice(0, 2)
+    .filter(({ confidence }) => confidence >= LEGIBLE_CONFIDENCE);
+  if (!first?.lines[0] || !second?.lines[0]) return undefined;
+  return compareReadingOrder(first.lines[0], second.lines[0]) < 0 ? first : second;
+}
+
 /** Takes the most prominent remaining text as the name, and the color from the pixels around it. */
 function describeUnlistedPaint(
   label: PaintLabel,
   blocks: TextBlock[],
   bitmap: Bitmap,
 ): ScanResult | undefined {
-  const [block, nextBlock] = blocks;
+  const brandBlock = label.brandMatch ? undefined : findBrandBlock(blocks);
+  const [block, nextBlock] = blocks.filter((textBlock) => textBlock !== brandBlock);
   const nameBox = block?.lines[0]?.box;
   if (!block || !nameBox || hasWrappedName(label)) return undefined;
   const isReliable =
-    label.brandMatch?.isClear &&
+    (label.brandMatch?.isClear ??
+      (label.hasPaintWord && label.capacity !== undefined && brandBlock !== undefined)) &&
     block.confidence >= LEGIBLE_CONFIDENCE &&
     block.prominence > MIN_PROMINENCE_RATIO * (nextBlock?.prominence ?? 0) &&
     block.text.includes(' ') &&
@@ -45,6 +61,8 @@ function describeUnlistedPaint(
       { name: block.text, colorName: block.text },
       isReliable ? CONFIDENCE.likely : CONFIDENCE.uncertain * block.confidence ** 4,
     ),
+    createResult({ brand: brandBlock?.text }, CONFIDENCE.uncertain),
+    createResult({ category: isReliable ? 'paint' : undefined }, CONFIDENCE.likely),
     createResult({ colorHex: estimatePaintColor(bitmap, nameBox) }, CONFIDENCE.guess),
   );
 }
@@ -91,7 +109,10 @@ export function identifyPaint(
   const blocks = listTextBlocks(label.nameLines);
   const candidates = rankPaints(catalog, label);
   const catalogResult = selectCatalogPaint(candidates, label, blocks);
-  const hasPaintLine = brandMatch?.isClear && (brandMatch.line ?? label.productCode) !== undefined;
+  // The only line of a brand is implied, so it is no evidence beside a fragment of the logo.
+  const hasPaintLine = brandMatch?.isClear
+    ? (brandMatch.line ?? label.productCode) !== undefined
+    : brandMatch?.line !== undefined && brandMatch.brand.lines.length > 1;
   if (!catalogResult && !hasPaintLine && !label.hasPaintContext) return undefined;
 
   const isOtherBrand = catalogResult && catalogResult.fields.brand !== brandMatch?.brand.name;

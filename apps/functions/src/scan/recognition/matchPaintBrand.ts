@@ -1,4 +1,5 @@
 import {
+  createNameKey,
   listSpellings,
   PAINT_BRANDS,
   type PaintBrand,
@@ -6,6 +7,7 @@ import {
   tokenizeText,
 } from '@shelfwyrm/logic';
 import type { TextLine } from '../../vision/readTextLines';
+import { measureAgreement } from './alignText';
 import { listPhrases, matchPhrase, type Phrase, type PhraseMatch } from './phrases';
 import { getMaxTextSize } from './textBlocks';
 
@@ -17,6 +19,9 @@ const PARTIAL_SIMILARITY = 0.42;
 /** Six characters of a seven-character name. A weaker match occurs by chance in unrelated text. */
 const DISTINCTIVE_SCORE = 4.6;
 const MIN_PARTIAL_SCORE = 3;
+const MIN_LOGO_SIZE_RATIO = 0.7;
+const MIN_LOGO_COVERAGE = 0.25;
+const MIN_LOGO_AGREEMENT = 0.55;
 
 export interface BrandMatch {
   brand: PaintBrand;
@@ -96,6 +101,24 @@ function matchLines(brand: PaintBrand, phrases: Phrase[]): PaintLine[] {
     .map(({ line }) => line);
 }
 
+/** The largest text of a label is usually the logo, of which a round bottle shows only a part. */
+function matchLogoFragment(phrases: Phrase[]): PaintBrand | undefined {
+  const lines = [...new Set(phrases.flatMap((phrase) => phrase.lines))];
+  const minSize = MIN_LOGO_SIZE_RATIO * getMaxTextSize(lines);
+  const keys = lines
+    .filter((line) => getMaxTextSize([line]) >= minSize)
+    .map(({ text }) => createNameKey(text));
+  return PAINT_BRANDS.find(({ name }) => {
+    const brandKey = createNameKey(name);
+    return keys.some(
+      (key) =>
+        key.length >= MIN_LOGO_COVERAGE * brandKey.length &&
+        (key.length > 2 || brandKey.length <= 2) &&
+        measureAgreement(brandKey, key) >= MIN_LOGO_AGREEMENT,
+    );
+  });
+}
+
 /** Finds the paint brand whose name, trademarks and code format best fit `phrases`. */
 export function matchPaintBrand(phrases: Phrase[], labelText: string): BrandMatch | undefined {
   const [bestMatch] = PAINT_BRANDS.map((brand) => {
@@ -113,9 +136,10 @@ export function matchPaintBrand(phrases: Phrase[], labelText: string): BrandMatc
       isClear: isDistinctive(nameMatch) || isDistinctive(trademarkMatch) || hasCode,
     };
   }).sort((first, second) => second.weight - first.weight);
-  if (!bestMatch || bestMatch.weight === 0) return undefined;
+  const brand = bestMatch?.weight ? bestMatch.brand : matchLogoFragment(phrases);
+  if (!brand) return undefined;
 
-  const { brand, isClear } = bestMatch;
+  const isClear = bestMatch?.isClear ?? false;
   const lines = matchLines(brand, phrases);
   return {
     brand,

@@ -23,7 +23,9 @@ export interface PaintLabel {
   brandMatch: BrandMatch | undefined;
   productCode: string | undefined;
   capacity: { text: string; confidence: number } | undefined;
-  /** The label has a capacity or a word such as "acrylic". */
+  /** The label has a word such as "acrylic". */
+  hasPaintWord: boolean;
+  /** The label has a paint word or a capacity. */
   hasPaintContext: boolean;
   isBox: boolean;
   /** `lines` without the brand, line, code, capacity and descriptors. */
@@ -85,13 +87,15 @@ export function readPaintLabel(textLines: TextLine[]): PaintLabel {
   const brandMatch = matchPaintBrand(termPhrases, labelText);
   const labelKey = createNameKey(labelText);
   const capacity = readCapacity(lines);
+  const hasPaintWord = PAINT_WORD_PATTERN.test(labelKey);
   return {
     lines,
     termPhrases,
     brandMatch,
     productCode: brandMatch?.brand.codePattern?.exec(labelText)?.[0],
     capacity,
-    hasPaintContext: capacity !== undefined || PAINT_WORD_PATTERN.test(labelKey),
+    hasPaintWord,
+    hasPaintContext: capacity !== undefined || hasPaintWord,
     isBox: capacity === undefined && BOX_WORD_PATTERN.test(labelKey),
     nameLines: listNameLines(lines, brandMatch),
   };

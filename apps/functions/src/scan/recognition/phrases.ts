@@ -69,13 +69,19 @@ export function listPhrases(lines: TextLine[]): Phrase[] {
   return phrases;
 }
 
-/** Returns the phrase that reads most like `name`, if any has a positive score. */
-export function matchPhrase(name: string, phrases: Phrase[]): PhraseMatch | undefined {
+/** Returns the phrase that reads most like `name`, if any exceeds `minSimilarity`. */
+export function matchPhrase(
+  name: string,
+  phrases: Phrase[],
+  minSimilarity = 0,
+): PhraseMatch | undefined {
   const nameKey = createNameKey(name);
   let bestMatch: PhraseMatch | undefined;
   for (const phrase of phrases) {
-    const bestScore = bestMatch?.score ?? 0;
-    if (phrase.key.length <= bestScore || phrase.key.length > 2 * nameKey.length) continue;
+    const bestScore = bestMatch?.score ?? minSimilarity * nameKey.length;
+    const phraseLength = phrase.key.length - phrase.lines.length + 1;
+    const maxScore = Math.min(phraseLength, 2 * nameKey.length - phraseLength);
+    if (maxScore <= bestScore) continue;
     const score = alignText(nameKey, phrase.key);
     if (score > bestScore) bestMatch = { phrase, score, similarity: score / nameKey.length };
   }

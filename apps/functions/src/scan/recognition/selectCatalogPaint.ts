@@ -9,6 +9,8 @@ import { LEGIBLE_CONFIDENCE, type TextBlock } from './textBlocks';
 
 const CLOSE_SIMILARITY = 0.7;
 const MIN_AGREEMENT = 0.75;
+/** OCR confidence from which a word that is unlike the whole name is not a misreading of it. */
+const OTHER_WORD_CONFIDENCE = 0.9;
 /** Alignment score of the shortest usable fragment of a name. */
 const MIN_FRAGMENT_SCORE = 3;
 /** Candidates within this score of the best one are indistinguishable from it. */
@@ -41,8 +43,15 @@ function isContradicted(candidate: PaintCandidate, blocks: TextBlock[]): boolean
   const blockKey = block.lines.map((line) => createNameKey(line.text)).join(LINE_SEPARATOR);
 
   if (nameMatch.similarity === 1 && entry.fields.name.includes(' ')) return false;
+  const hasOtherWord = block.lines.some(
+    ({ text, confidence }) =>
+      confidence >= OTHER_WORD_CONFIDENCE &&
+      text.length > 4 &&
+      measureAgreement(nameKey, createNameKey(text)) < 0,
+  );
   return (
-    block.confidence >= LEGIBLE_CONFIDENCE && measureAgreement(nameKey, blockKey) < MIN_AGREEMENT
+    (hasOtherWord || block.confidence >= LEGIBLE_CONFIDENCE) &&
+    measureAgreement(nameKey, blockKey) < MIN_AGREEMENT
   );
 }
 

@@ -32,7 +32,7 @@ function formatName(text: string): string {
     .replace(MINOR_WORD_PATTERN, (word) => word.toLowerCase());
 }
 
-function compareReadingOrder(first: TextLine, second: TextLine): number {
+export function compareReadingOrder(first: TextLine, second: TextLine): number {
   const { x, y } = toBoxPoint(second.box, first.box.center);
   return Math.abs(y) < 0.4 * second.box.height ? x : y;
 }

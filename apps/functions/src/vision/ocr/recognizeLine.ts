@@ -1,5 +1,6 @@
 import { type Bitmap, CHANNEL_COUNT } from '../bitmap';
-import type { CharacterClass, ModelOutput, OcrModels, PlanarImage } from './ocrModels';
+import { type DecodedText, decodeText } from './decodeText';
+import type { OcrModels, PlanarImage } from './ocrModels';
 import { type TextBox, toImagePoint } from './textBox';
 
 const INPUT_HEIGHT = 48;
@@ -7,10 +8,7 @@ const MAX_INPUT_WIDTH = 960;
 /** Zero padding on the right, as in the model's training data. */
 const PADDING_WIDTH = 16;
 
-export interface TextLine {
-  text: string;
-  /** Mean probability of the characters, from 0 to 1. */
-  confidence: number;
+export interface TextLine extends DecodedText {
   box: TextBox;
 }
 
@@ -50,38 +48,6 @@ function rectifyBox(bitmap: Bitmap, box: TextBox): PlanarImage {
     }
   }
   return { data, width, height: INPUT_HEIGHT };
-}
-
-/** Greedy CTC decoding restricted to `characterClasses`. */
-function decodeText(
-  output: ModelOutput,
-  characterClasses: CharacterClass[],
-): Omit<TextLine, 'box'> {
-  const [, stepCount = 0, classCount = 0] = output.dims;
-  const probabilities: number[] = [];
-  let text = '';
-  let previousCharacter = '';
-  for (let step = 0; step < stepCount; step++) {
-    let bestCharacter = '';
-    let bestProbability = 0;
-    for (const { classIndex, character } of characterClasses) {
-      const probability = output.data[step * classCount + classIndex] ?? 0;
-      if (probability > bestProbability) {
-        bestProbability = probability;
-        bestCharacter = character;
-      }
-    }
-    if (bestCharacter !== previousCharacter) {
-      text += bestCharacter;
-      if (bestCharacter.trim() !== '') probabilities.push(bestProbability);
-    }
-    previousCharacter = bestCharacter;
-  }
-  const probabilitySum = probabilities.reduce((sum, probability) => sum + probability, 0);
-  return {
-    text: text.replace(/ +/g, ' ').trim(),
-    confidence: probabilitySum / Math.max(1, probabilities.length),
-  };
 }
 
 export async function recognizeLine(
