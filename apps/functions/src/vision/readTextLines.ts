@@ -9,7 +9,7 @@ export type { TextLine };
 /** The fine scale separates small print; the coarse scale keeps display type in one piece. */
 const DETECTION_LONG_SIDES = [640, 320];
 /** Total recognition input width per image. It bounds the latency on a page of small print. */
-const INPUT_WIDTH_BUDGET = 3_000;
+const INPUT_WIDTH_BUDGET = 2_600;
 const REREAD_WIDTH_BUDGETS = { upright: 1_000, sideways: 1_600 };
 const REREAD_LONG_SIDE = 448;
 /** Added to the width of each box, in line heights. */

@@ -20,6 +20,8 @@ import { LEGIBLE_CONFIDENCE } from './textBlocks';
 
 const ISBN_PATTERN = /^97[89]\d{10}$/;
 
+const BARCODE_DIGITS_PATTERN = /\d{5}\D?\d{5}/;
+
 /** With more lines than this, the first pass had no trouble finding text. */
 const MAX_REREAD_LINE_COUNT = 10;
 const MIN_LEGIBLE_TITLE_LENGTH = 8;
@@ -50,6 +52,8 @@ function shouldReread(hypothesis: Hypothesis | undefined, lines: TextLine[]): bo
   if (isCertain(hypothesis) || lines.length > MAX_REREAD_LINE_COUNT) return false;
   const fields = hypothesis?.result.fields;
   if (fields?.category === 'paint') return true;
+  // Any other product's title is not on the side that has the barcode.
+  if (lines.some(({ text }) => BARCODE_DIGITS_PATTERN.test(text))) return false;
   return !lines.some(
     ({ text, confidence }) =>
       confidence >= LEGIBLE_CONFIDENCE && text.length >= MIN_LEGIBLE_TITLE_LENGTH,

@@ -102,7 +102,9 @@ function describeCandidate(
   const rivals = candidates.filter(
     ({ weight }) => Math.abs(best.weight - weight) < AMBIGUITY_MARGIN,
   );
+  // The titles of a series differ in a few words, so only an exact reading selects one.
   const isIdentified =
+    (best.similarity === 1 || !best.title.includes(':')) &&
     best.similarity >= (isWellKnown(best) ? CLOSE_SIMILARITY : NEAR_EXACT_SIMILARITY) &&
     (best.score > SHORT_TITLE_SCORE ||
       best.lines.every(({ confidence }) => confidence >= DOUBTFUL_CONFIDENCE)) &&

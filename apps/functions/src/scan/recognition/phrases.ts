@@ -69,19 +69,44 @@ export function listPhrases(lines: TextLine[]): Phrase[] {
   return phrases;
 }
 
+/** Bounded by the names of the vocabulary and the catalog. */
+const compiledNames = new Map<string, { nameKey: string; nameMask: number }>();
+
+/** `nameMask` has one bit per character code, modulo 32. */
+function compileName(name: string): { nameKey: string; nameMask: number } {
+  let compiledName = compiledNames.get(name);
+  if (!compiledName) {
+    const nameKey = createNameKey(name);
+    const nameMask = nameKey
+      .split('')
+      .reduce((mask, character) => mask | (1 << character.charCodeAt(0)), 0);
+    compiledName = { nameKey, nameMask };
+    compiledNames.set(name, compiledName);
+  }
+  return compiledName;
+}
+
+/** An upper bound of the alignment score that takes linear time. */
+function countMaskedCharacters(key: string, nameMask: number): number {
+  let characterCount = 0;
+  for (let index = 0; index < key.length; index++)
+    characterCount += (nameMask >>> key.charCodeAt(index)) & 1;
+  return characterCount;
+}
+
 /** Returns the phrase that reads most like `name`, if any exceeds `minSimilarity`. */
 export function matchPhrase(
   name: string,
   phrases: Phrase[],
   minSimilarity = 0,
 ): PhraseMatch | undefined {
-  const nameKey = createNameKey(name);
+  const { nameKey, nameMask } = compileName(name);
   let bestMatch: PhraseMatch | undefined;
   for (const phrase of phrases) {
     const bestScore = bestMatch?.score ?? minSimilarity * nameKey.length;
     const phraseLength = phrase.key.length - phrase.lines.length + 1;
     const maxScore = Math.min(phraseLength, 2 * nameKey.length - phraseLength);
-    if (maxScore <= bestScore) continue;
+    if (maxScore <= bestScore || countMaskedCharacters(phrase.key, nameMask) <= bestScore) continue;
     const score = alignText(nameKey, phrase.key);
     if (score > bestScore) bestMatch = { phrase, score, similarity: score / nameKey.length };
   }

@@ -12,7 +12,7 @@ const modelPackageSchema = z.object({
     dictionaryPath: z.string(),
   }),
 });
-const MAX_THREAD_COUNT = 2;
+const MAX_THREAD_COUNT = 4;
 const LATIN_CHARACTER = /^[ -~\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u00ff]$/;
 
 /** One image as three planes in BGR order, the layout that both PP-OCRv4 models take. */
@@ -47,8 +47,8 @@ async function loadModel(modelPath: string): Promise<RunModel> {
     intraOpNumThreads: Math.min(MAX_THREAD_COUNT, availableParallelism()),
     // Input shapes differ on each run, so a memory pattern is never reused.
     enableMemPattern: false,
-    // A spinning worker takes CPU time from decoding and from concurrent requests.
-    extra: { session: { intra_op: { allow_spinning: '0' } } },
+    // Workers spin between the many small operators of a run, and must yield the CPU after it.
+    extra: { session: { force_spinning_stop: '1' } },
     logSeverityLevel: 3,
   });
   return async ({ data, width, height }) => {
