@@ -1,0 +1,61 @@
+import { LISTING_PHONE_RULE, PHOTO_PHONE_RULE } from './phoneNumberRules';
+import { createPatternRule } from './textRule';
+
+const MAILBOX = '[a-z0-9][a-z0-9._+-]{0,39}';
+const MAIL_PROVIDER = '(?:g ?mail|yahoo|hotmail|outlook|icloud|aol|proton(?:mail)?)';
+const BRACKETED_AT = String.raw` ?[(\[{<] ?at ?[)\]}>] ?`;
+const SPELLED_DOT = String.raw`(?: dot | ?[(\[{<] ?(?:dot|\.) ?[)\]}>] ?)`;
+const DOT = String.raw`(?:\.| \. |${SPELLED_DOT})`;
+const DOMAIN = '[a-z][a-z0-9-]{1,39}';
+const TOP_LEVEL_DOMAIN = '(?:com|net|org|edu|io|co|us|me|gg|biz|info|shop|store)';
+const NETWORK =
+  '(?:instagram|insta|ig|facebook|fb|messenger|discord|telegram|whats ?app|snapchat|snap|signal|tiktok|twitter|reddit|kik|wechat|skype|ebay|etsy)';
+/** Omits names with a hobby meaning, such as IG for Imperial Guard. */
+const DISTINCT_NETWORK =
+  '(?:instagram|insta|facebook|telegram|snapchat|tiktok|twitter|kik|wechat|skype)';
+const COMPANY_MAILBOX =
+  /^(?:info|support|service|customer|consumer|cust|sales|contact|help|hello|orders|parts|office)/;
+const IN_APP_CHANNEL =
+  /^ (?:here|(?:in|on|through|via)[ -](?:the |this )?(?:app|chat|thread|shelfwyrm))\b/;
+
+const EMAIL_SOURCES = [
+  String.raw`${MAILBOX}@${DOMAIN}(?:\.[a-z]{2,20}){1,3}`,
+  `${MAILBOX}(?: ?@ ?|${BRACKETED_AT})${DOMAIN}${DOT}${TOP_LEVEL_DOMAIN}`,
+  `${MAILBOX} at ${DOMAIN}${SPELLED_DOT}${TOP_LEVEL_DOMAIN}`,
+];
+
+const PERSONAL_CONTACT_RULE = createPatternRule(
+  'contact_details',
+  [
+    `${MAILBOX}(?: ?@ ?| at |${BRACKETED_AT})${MAIL_PROVIDER}(?:${DOT}?com)?`,
+    '(?:te?xt|e-?mail|phone|sms|whats ?app|telegram|facetime) me|call me (?:at|on|for|if|to|any ?time)',
+    '(?:call or text|text or call)|(?:send|shoot|drop|give) me an? (?:text|e-?mail|call|ring)',
+    `(?:dm|pm|message|msg|contact|find|add|follow|reach|ping|hit|hmu)(?: me| out)?(?: up)? (?:on|via|at|through|over) (?:my )?${NETWORK}(?![ -]fit)`,
+    `my (?:phone(?: number)?|cell|number|e-?mail(?: address)?|gmail|discord|snap|${DISTINCT_NETWORK})(?: ?:| is(?<!phone is))`,
+    `(?:${DISTINCT_NETWORK}|(?<!of )discord) ?(?:handle|id|name|tag)?: ?@?[a-z][a-z0-9_.]{2,30}`,
+    `(?:ig|fb|snap|signal): ?(?:@[a-z]|[a-z]{2,20}[_0-9])[a-z0-9_]{1,30}`,
+    `(?:see|check|check out|visit) my (?:${DISTINCT_NETWORK}|ebay|etsy|discord|website)`,
+    String.raw`whats ?app|discord [a-z0-9_.]{2,32}#\d{4}`,
+  ],
+  ({ textAfter }) => IN_APP_CHANNEL.test(textAfter),
+);
+
+export const LISTING_CONTACT_RULES = [
+  LISTING_PHONE_RULE,
+  PERSONAL_CONTACT_RULE,
+  createPatternRule('contact_details', [
+    ...EMAIL_SOURCES,
+    '@[a-z][a-z0-9_.]{3,30}|u/[a-z][a-z0-9_-]{2,20}',
+    String.raw`(?:discord\.gg|t\.me|wa\.me|bit\.ly|linktr\.ee|(?:${NETWORK}|x|mercari)\.com)/[a-z0-9@_]{1,40}`,
+  ]),
+];
+
+/** Packaging shows its manufacturer's web address, handle, mailbox and service number. */
+export const PHOTO_CONTACT_RULES = [
+  PHOTO_PHONE_RULE,
+  PERSONAL_CONTACT_RULE,
+  createPatternRule('contact_details', EMAIL_SOURCES, ({ matchedText }) =>
+    COMPANY_MAILBOX.test(matchedText),
+  ),
+  createPatternRule('contact_details', ['(?:dm|pm|message|msg)(?: ?me)? ?@[a-z][a-z0-9_.]{3,30}']),
+];
