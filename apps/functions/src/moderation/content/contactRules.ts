@@ -28,12 +28,13 @@ const PERSONAL_CONTACT_RULE = createPatternRule(
   'contact_details',
   [
     `${MAILBOX}(?: ?@ ?| at |${BRACKETED_AT})${MAIL_PROVIDER}(?:${DOT}?com)?`,
-    '(?:te?xt|e-?mail|phone|sms|whats ?app|telegram|facetime) me|call me (?:at|on|for|if|to|any ?time)',
+    '(?:t[e3]?xt|e-?mail|phone|sms|whats ?app|telegram|facetime) me|snap me at|call me (?:at|on|for|if|to|any ?time)',
     '(?:call or text|text or call)|(?:send|shoot|drop|give) me an? (?:text|e-?mail|call|ring)',
-    `(?:dm|pm|message|msg|contact|find|add|follow|reach|ping|hit|hmu)(?: me| out)?(?: up)? (?:on|via|at|through|over) (?:my )?${NETWORK}(?![ -]fit)`,
-    `my (?:phone(?: number)?|cell|number|e-?mail(?: address)?|gmail|discord|snap|${DISTINCT_NETWORK})(?: ?:| is(?<!phone is))`,
-    `(?:${DISTINCT_NETWORK}|(?<!of )discord) ?(?:handle|id|name|tag)?: ?@?[a-z][a-z0-9_.]{2,30}`,
+    `(?:(?:dm|pm|message|msg|contact|hmu)(?: me)?|(?:find|add|follow|reach|ping) me|reach out|hit me up|i(?:'?m| am) [a-z0-9_.]{3,32}) (?:on|via|at|through|over) (?:my )?${NETWORK}(?![ -]fit)`,
+    `my (?:phone(?: number)?|cell|number|e-?mail(?: address)?|gmail|discord|snap|${DISTINCT_NETWORK})(?: ?:| is(?<!phone is))(?! [0-9]{1,5}(?: of |/))`,
+    `(?:${DISTINCT_NETWORK}|(?<!(?:of|is) )discord) ?(?:handle|id|name|tag)?: ?@?[a-z][a-z0-9_.]{2,30}`,
     `(?:ig|fb|snap|signal): ?(?:@[a-z]|[a-z]{2,20}[_0-9])[a-z0-9_]{1,30}`,
+    '(?:on|at|from|via|through) my (?:web ?site|site|(?:ebay|etsy|online) (?:store|shop))',
     `(?:see|check|check out|visit) my (?:${DISTINCT_NETWORK}|ebay|etsy|discord|website)`,
     String.raw`whats ?app|discord [a-z0-9_.]{2,32}#\d{4}`,
   ],
@@ -45,7 +46,7 @@ export const LISTING_CONTACT_RULES = [
   PERSONAL_CONTACT_RULE,
   createPatternRule('contact_details', [
     ...EMAIL_SOURCES,
-    '@[a-z][a-z0-9_.]{3,30}|u/[a-z][a-z0-9_-]{2,20}',
+    '@[a-z][a-z0-9_.]{3,30}|u/[a-z][a-z0-9_-]{4,20}',
     String.raw`(?:discord\.gg|t\.me|wa\.me|bit\.ly|linktr\.ee|(?:${NETWORK}|x|mercari)\.com)/[a-z0-9@_]{1,40}`,
   ]),
 ];

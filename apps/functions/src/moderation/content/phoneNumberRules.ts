@@ -20,10 +20,14 @@ const SOURCES = [
   `(?:${DIGIT}[ .,-]{1,3}){9}${DIGIT}`,
   // A mix of numerals and words, such as "415 five five five 0134".
   `(?=[0-9 .-]{0,14}(?:${DIGIT_WORDS.join('|')}))(?:${DIGIT}[ .-]?){9}${DIGIT}`,
+  String.raw`\d{3}[ .-]\d{4}`,
   String.raw`\+[2-9](?:[ ().-]{0,2}\d){9,13}`,
 ];
 /** In the North American Numbering Plan, neither an area code nor an exchange starts with 0 or 1. */
 const NATIONAL_NUMBER = /^1?[2-9][0-8]\d[2-9]\d{6}$/;
+const LOCAL_NUMBER = /^[2-9]\d\d[ .-]\d{4}$/;
+/** Sequences such as "500/750/1000" are points, grits or piece counts. */
+const ROUND_NUMBERS = /^\d\d0\D{1,3}\d\d0\D{1,3}\d\d[05]0$/;
 const TOLL_FREE_NUMBER = /^1?8(?:00|33|44|55|66|77|88)/;
 const PHONE_GROUPING = /\d{3}\D{1,3}\d{3}\D{1,3}\d{4}$|\d{3}\) ?\d{7}$|^(?:\d[ .-]{1,3}){9}\d$/;
 const PHONE_LABEL =
@@ -49,12 +53,31 @@ function extractDigits(text: string): string {
 /** Ten ungrouped digits can be an ISBN or a product code, so they need a label such as "call". */
 function isPhoneNumber({ textBefore, matchedText, textAfter }: MatchContext): boolean {
   if (matchedText.startsWith('+')) return true;
+  if (LOCAL_NUMBER.test(matchedText)) return PHONE_LABEL.test(textBefore);
   if (!NATIONAL_NUMBER.test(extractDigits(matchedText)) || CODE_LABEL.test(textBefore))
     return false;
   if (PHONE_LABEL.test(textBefore) || textBefore.endsWith('+')) return true;
   if (NUMBER_PREFIX.test(textBefore) || NUMBER_SUFFIX.test(textAfter)) return false;
+  if (ROUND_NUMBERS.test(matchedText)) return false;
   const wordCount = matchedText.match(/[a-z]{3,5}/g)?.length ?? 0;
   return wordCount > 1 || PHONE_GROUPING.test(convertDigitWords(matchedText));
+}
+
+function isIsbn10(digits: string): boolean {
+  const weightedDigits = Array.from(digits, (digit, index) => Number(digit) * (10 - index));
+  return weightedDigits.reduce((sum, value) => sum + value, 0) % 11 === 0;
+}
+
+/** Detects ten ungrouped digits in a sentence. A field that holds only the digits is a code. */
+function isUnlabeledPhoneNumber({ textBefore, matchedText, textAfter }: MatchContext): boolean {
+  return (
+    matchedText.length === 10 &&
+    NATIONAL_NUMBER.test(matchedText) &&
+    /(?:^| )$/.test(textBefore) &&
+    /[a-z]{4}/.test(textBefore + textAfter) &&
+    !CODE_LABEL.test(textBefore) &&
+    !isIsbn10(matchedText)
+  );
 }
 
 function isServiceNumber({ textBefore, matchedText, textAfter }: MatchContext): boolean {
@@ -69,7 +92,7 @@ function isServiceNumber({ textBefore, matchedText, textAfter }: MatchContext): 
 export const LISTING_PHONE_RULE = createPatternRule(
   'contact_details',
   SOURCES,
-  (context) => !isPhoneNumber(context),
+  (context) => !isPhoneNumber(context) && !isUnlabeledPhoneNumber(context),
 );
 export const PHOTO_PHONE_RULE = createPatternRule(
   'contact_details',
