@@ -108,6 +108,14 @@ service cloud.firestore {
       allow read: if isUser(userId);
     }
 
+    match /users/{userId}/blockedUsers/{blockedUserId} {
+      allow read, delete: if isUser(userId);
+      allow create, update: if isActiveUser(userId)
+        && blockedUserId != userId
+        && isId(blockedUserId)
+        && request.resource.data == { 'id': blockedUserId };
+    }
+
     match /publicProfiles/{userId} {
       allow read: if isSignedIn();
     }
@@ -220,6 +228,68 @@ service cloud.firestore {
       allow create, update: if isActiveUser(userId)
         && hasSyncMetadata(request.resource.data, userId, armyId)
         && hasArmyContent(request.resource.data);
+    }
+
+    // Marketplace. Functions write every document that two users share.
+
+    function canUseMarketplace(user) {
+      return user.country == 'US' && (user.shippingAddress == null || user.shippingAddress.country == 'US');
+    }
+
+    function isParty(exchange) {
+      return isSignedIn() && request.auth.uid in exchange.partyIds;
+    }
+
+    function getOffer(offerId) {
+      return get(/databases/$(database)/documents/offers/$(offerId)).data;
+    }
+
+    function hasBlocked(userId, blockedUserId) {
+      return exists(/databases/$(database)/documents/users/$(userId)/blockedUsers/$(blockedUserId));
+    }
+
+    function canSendMessage(offer) {
+      return isParty(offer)
+        && canUseMarketplace(getUser(request.auth.uid))
+        && !getUser(request.auth.uid).suspended
+        && !hasBlocked(offer.buyerId, offer.sellerId)
+        && !hasBlocked(offer.sellerId, offer.buyerId);
+    }
+
+    function isTextMessage(message, messageId) {
+      return hasExactKeys(message, ['id', 'kind', 'senderId', 'text', 'sentAt'])
+        && message.id == messageId
+        && isId(messageId)
+        && message.kind == 'text'
+        && isRequiredText(message.text, 2000)
+        && message.sentAt == request.time;
+    }
+
+    match /listings/{listingId} {
+      allow read: if isStaff() || isUser(resource.data.sellerId) || isUser(resource.data.buyerId);
+      allow read: if isSignedIn()
+        && resource.data.status == 'active'
+        && resource.data.isHidden == false
+        && canUseMarketplace(getUser(request.auth.uid));
+    }
+
+    match /offers/{offerId} {
+      allow read: if isStaff() || isParty(resource.data);
+    }
+
+    match /offers/{offerId}/messages/{messageId} {
+      allow read: if isStaff() || isParty(getOffer(offerId));
+      allow create: if isActiveUser(request.resource.data.senderId)
+        && isTextMessage(request.resource.data, messageId)
+        && canSendMessage(getOffer(offerId));
+    }
+
+    match /reports/{reportId} {
+      allow read: if isStaff();
+    }
+
+    match /moderationActions/{actionId} {
+      allow read: if isStaff();
     }
   }
 }

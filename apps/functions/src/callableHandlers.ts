@@ -2,6 +2,15 @@ import { createProfile } from './account/createProfile';
 import { getServerTime } from './account/getServerTime';
 import { redeemPurchase } from './billing/redeemPurchase';
 import { suggestProducts } from './catalog/suggestProducts';
+import { validateAddress } from './shipping/addresses';
+import { registerPayoutAccount } from './account/registerPayoutAccount';
+import { createListing } from './listings/createListing';
+import { changeListingPrice, endListing } from './listings/editListing';
+import { counterOffer, makeOffer } from './offers/proposeTerms';
+import { acceptOffer, declineOffer } from './offers/answerOffer';
+import { markOfferRead } from './offers/unreadState';
+import { createReport } from './moderation/createReport';
+import { moderateTarget, undoModeration } from './moderation/moderateTarget';
 import type { CallableHandlers } from './runtime/context';
 import { identifyScan } from './scan/identifyScan';
 
@@ -11,4 +20,17 @@ export const callableHandlers: CallableHandlers = {
   identifyScan,
   redeemPurchase,
   suggestProducts,
+  validateAddress,
+  registerPayoutAccount,
+  createListing,
+  changeListingPrice,
+  endListing,
+  counterOffer,
+  makeOffer,
+  acceptOffer,
+  declineOffer,
+  markOfferRead,
+  createReport,
+  moderateTarget,
+  undoModeration,
 };

@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createCatalogLoader } from './catalog/catalogLoader';
 import type { BaseDependencies } from './dependencies';
 import { createScanIdentifier } from './scan/recognition/createScanIdentifier';
+import { createContentModerator } from './moderation/content/createContentModerator';
 
 const SCAN_TIMEOUT_MS = 25_000;
 
@@ -16,6 +17,7 @@ export function createBaseDependencies(app: App, catalogDirectory: string): Base
     clock: { getTime: () => Promise.resolve(Date.now()) },
     loadCatalog,
     scanIdentifier: createScanIdentifier(loadCatalog),
+    contentModerator: createContentModerator(),
     scanTimeoutMs: SCAN_TIMEOUT_MS,
   };
 }

@@ -1,4 +1,4 @@
-import type { Identification, ProductId } from '@shelfwyrm/types';
+import type { Identification, ModerationFinding, ProductId } from '@shelfwyrm/types';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Catalog } from './catalog/catalog';
@@ -14,6 +14,14 @@ export interface ScanIdentifier {
     image: Buffer,
     options: { userId: string; signal: AbortSignal },
   ) => Promise<Identification>;
+}
+
+export interface ContentModerator {
+  /** Resolves to no findings for acceptable content. Each of `texts` is checked separately. */
+  moderateContent: (
+    content: { texts: string[]; photos: Buffer[] },
+    signal: AbortSignal,
+  ) => Promise<ModerationFinding[]>;
 }
 
 export interface VerifiedPurchase {
@@ -46,4 +54,5 @@ export interface BaseDependencies {
   loadCatalog: () => Promise<Catalog>;
   scanIdentifier: ScanIdentifier;
   scanTimeoutMs: number;
+  contentModerator: ContentModerator;
 }

@@ -2,6 +2,7 @@ export * from './csv';
 export * from './dates';
 export * from './durations';
 export * from './getOrCreate';
+export * from './marketplace';
 export * from './money';
 export * from './productMatching';
 export * from './scanQuota';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countryCodeSchema, createTextSchema } from './primitives';
+import { countryCodeSchema, createTextSchema, emptySchema } from './primitives';
 
 const addressLineSchema = createTextSchema(60);
 
@@ -16,3 +16,7 @@ export const shippingAddressSchema = z.object({
   country: countryCodeSchema,
 });
 export type ShippingAddress = z.infer<typeof shippingAddressSchema>;
+
+export const addressCallables = {
+  validateAddress: { request: shippingAddressSchema, response: emptySchema },
+};

@@ -2,6 +2,10 @@ import type { z } from 'zod';
 import { accountCallables } from './account';
 import { catalogCallables } from './catalog';
 import { billingCallables } from './billing';
+import { addressCallables } from './address';
+import { listingCallables } from './listings';
+import { moderationCallables } from './moderation';
+import { offerCallables } from './offers';
 import { scanCallables } from './scan';
 
 /** The request and response schema of every callable function, by function name. */
@@ -9,6 +13,10 @@ export const callableSchemas = {
   ...accountCallables,
   ...catalogCallables,
   ...billingCallables,
+  ...addressCallables,
+  ...listingCallables,
+  ...moderationCallables,
+  ...offerCallables,
   ...scanCallables,
 };
 

@@ -11,5 +11,10 @@ export const LIMITS = {
   photoCount: 12,
   uploadBytes: 10 * MEGABYTE,
   uploadPixels: 50_000_000,
+  bundleItemCount: 100,
+  minPriceCents: 100,
+  maxPriceCents: 1_000_000,
   scansPerMinute: 30,
+  listingsOrOffersPerMinute: 30,
+  reportsPerMinute: 10,
 } as const;

@@ -5,6 +5,12 @@ import { z } from 'zod';
 /** A single Firestore path segment. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,199}$/);
 
+/** A client's idempotency key. It can become part of a composite id, whose separator is `_`. */
+export const requestIdSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9-]{0,47}$/);
+
+/** An opaque reference that a payment vendor issued. */
+export const tokenSchema = z.string().min(1).max(500);
+
 /** An instant, in milliseconds since the Unix epoch. */
 export const instantSchema = z.int().nonnegative();
 

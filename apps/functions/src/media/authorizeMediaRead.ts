@@ -1,11 +1,29 @@
 import { AppError } from '@shelfwyrm/types';
 import type { CallContext } from '../runtime/context';
+import { canUseMarketplace, isListingPublic } from '@shelfwyrm/logic';
+import { getUsers } from '../account/users';
+import { getListings } from '../listings/listings';
+import { getOffers } from '../offers/offers';
+import { findDocument } from '../runtime/documents';
 
 /** Whether the caller may read the keys below `{collection}/{documentId}/`. */
 type ReadRule = (context: CallContext, documentId: string) => boolean | Promise<boolean>;
 
 const READ_RULE_BY_COLLECTION: Partial<Record<string, ReadRule>> = {
   users: ({ caller }, userId) => caller.userId === userId,
+
+  async listings({ firestore, caller }, listingId) {
+    const listing = await findDocument(getListings(firestore).doc(listingId));
+    if (!listing) return false;
+    if (caller.isStaff || [listing.sellerId, listing.buyerId].includes(caller.userId)) return true;
+    const viewer = await findDocument(getUsers(firestore).doc(caller.userId));
+    return viewer !== undefined && canUseMarketplace(viewer) && isListingPublic(listing);
+  },
+
+  async offers({ firestore, caller }, offerId) {
+    const offer = await findDocument(getOffers(firestore).doc(offerId));
+    return offer !== undefined && (caller.isStaff || offer.partyIds.includes(caller.userId));
+  },
 };
 
 /** Throws `permission_denied` unless the prefix of the validated `key` admits the caller. */

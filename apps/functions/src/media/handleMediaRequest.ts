@@ -6,7 +6,13 @@ import type { EndpointRequest, EndpointResponse } from '../runtime/defineEndpoin
 import { parseRequest } from '../runtime/parseRequest';
 import { authorizeMediaRead } from './authorizeMediaRead';
 import { encodePhoto } from './encodePhoto';
-import { readMedia, releaseMedia, saveMedia, type MediaSize } from './mediaRepository';
+import {
+  isItemPhotoKey,
+  readMedia,
+  releaseMedia,
+  saveMedia,
+  type MediaSize,
+} from './mediaRepository';
 
 const mediaRequestSchema = z.object({
   method: z.enum(['GET', 'PUT', 'DELETE']),
@@ -15,7 +21,7 @@ const mediaRequestSchema = z.object({
 });
 
 function authorizeMediaWrite({ caller }: CallContext, key: string): void {
-  if (key.startsWith(`users/${caller.userId}/items/`)) return;
+  if (isItemPhotoKey(key, caller.userId)) return;
   throw new AppError('permission_denied', `Media write denied: key=${key} userId=${caller.userId}`);
 }
 

@@ -25,6 +25,10 @@ function toDocumentId(key: string): string {
   return key.replaceAll('/', ':');
 }
 
+export function isItemPhotoKey(key: string, ownerId: string): boolean {
+  return key.startsWith(`users/${ownerId}/items/`);
+}
+
 export function getMediaCollection(firestore: Firestore): Collection<MediaDocument> {
   return getCollection(firestore, 'media');
 }

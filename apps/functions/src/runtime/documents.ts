@@ -11,6 +11,12 @@ import type {
 export type Collection<Data extends DocumentData> = CollectionReference<Data, Data>;
 export type Reference<Data extends DocumentData> = DocumentReference<Data, Data>;
 
+/** A context or a unit of work: reads use the transaction when there is one. */
+export interface Reader {
+  firestore: Firestore;
+  transaction?: Transaction;
+}
+
 /** Returns the collection at `path`, typed by its documents. Only validated data is written. */
 export function getCollection<Data extends DocumentData>(
   firestore: Firestore,
@@ -42,4 +48,8 @@ export async function queryDocuments<Data extends DocumentData>(
 ): Promise<Data[]> {
   const { docs } = await (transaction ? transaction.get(query) : query.get());
   return docs.map((snapshot) => snapshot.data());
+}
+
+export async function queryIds(query: Query): Promise<string[]> {
+  return (await query.select().get()).docs.map((snapshot) => snapshot.id);
 }

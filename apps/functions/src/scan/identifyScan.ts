@@ -10,7 +10,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { CallableHandler, CallContext } from '../runtime/context';
 import { findDocument, getCollection } from '../runtime/documents';
-import { enforceRateLimit } from '../runtime/rateLimit';
+import { enforceRateLimit } from '../account/rateLimit';
 import { runWithTimeout } from '../runtime/runWithTimeout';
 import { chargeScan, readChargeSource } from './scanUsage';
 

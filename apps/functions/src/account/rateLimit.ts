@@ -1,10 +1,13 @@
 import { AppError, LIMITS } from '@shelfwyrm/types';
 import { MINUTE_MS } from '@shelfwyrm/logic';
-import type { CallContext } from './context';
-import { findDocument, getCollection } from './documents';
+import type { CallContext } from '../runtime/context';
+import { findDocument, getCollection } from '../runtime/documents';
+import { readActiveUser } from './users';
 
 const MAX_CALLS_PER_MINUTE = {
   scan: LIMITS.scansPerMinute,
+  listingOrOffer: LIMITS.listingsOrOffersPerMinute,
+  report: LIMITS.reportsPerMinute,
 };
 
 interface RateLimitWindow {
@@ -23,6 +26,8 @@ export async function enforceRateLimit(
     `users/${caller.userId}/rateLimits`,
   ).doc(action);
   await firestore.runTransaction(async (transaction) => {
+    // The counter must not outlive a deleted account.
+    await readActiveUser(firestore, caller.userId, transaction);
     const stored = await findDocument(reference, transaction);
     const { startedAt, callCount } =
       stored && now - stored.startedAt < MINUTE_MS ? stored : { startedAt: now, callCount: 0 };

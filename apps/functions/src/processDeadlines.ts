@@ -1,0 +1,27 @@
+import type { Query } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import { purgeReleasedMedia } from './media/purgeReleasedMedia';
+import { expireOffer } from './offers/expireOffer';
+import { getOffers } from './offers/offers';
+import type { ServerContext } from './runtime/context';
+import { queryIds } from './runtime/documents';
+
+/** Applies everything that is due at `context.now`. A document that fails is logged and retried on the next run. */
+export async function processDeadlines(context: ServerContext): Promise<void> {
+  const { firestore, now } = context;
+
+  async function processDue(
+    collection: Query,
+    field: string,
+    processDocument: (context: ServerContext, id: string) => Promise<unknown>,
+  ): Promise<void> {
+    for (const id of await queryIds(collection.where(field, '<=', now))) {
+      await processDocument(context, id).catch((error: unknown) =>
+        logger.error(`Deadline failed: field=${field} id=${id}`, error),
+      );
+    }
+  }
+
+  await processDue(getOffers(firestore), 'deadlineAt', expireOffer);
+  await purgeReleasedMedia(context);
+}

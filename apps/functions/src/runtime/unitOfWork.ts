@@ -1,0 +1,27 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { ServerContext } from './context';
+
+/**
+ * A transaction whose writes are deferred to its end. Firestore requires every read to precede
+ * every write; deferring lets functions that do both call each other. A read does not see a queued write.
+ */
+export interface UnitOfWork extends ServerContext {
+  transaction: Transaction;
+  queueWrite: (write: (transaction: Transaction) => void) => void;
+}
+
+export function runUnitOfWork<Result>(
+  context: ServerContext,
+  task: (work: UnitOfWork) => Promise<Result>,
+): Promise<Result> {
+  return context.firestore.runTransaction(async (transaction) => {
+    const writes: ((transaction: Transaction) => void)[] = [];
+    const result = await task({
+      ...context,
+      transaction,
+      queueWrite: (write) => writes.push(write),
+    });
+    for (const write of writes) write(transaction);
+    return result;
+  });
+}

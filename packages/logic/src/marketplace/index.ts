@@ -1,0 +1,4 @@
+export * from './access';
+export * from './estimateParcel';
+export * from './fees';
+export * from './listingSearch';

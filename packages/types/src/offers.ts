@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+import { itemSelectionsSchema, itemSnapshotSchema, priceCentsSchema } from './listings';
+import { parcelSchema } from './parcel';
+import {
+  createTextSchema,
+  emptySchema,
+  idSchema,
+  instantSchema,
+  mediaKeySchema,
+  requestIdSchema,
+} from './primitives';
+
+export const messageTextSchema = createTextSchema(LIMITS.messageLength);
+
+export const offerStatusSchema = z.enum(['open', 'countered', 'accepted', 'declined', 'expired']);
+export type OfferStatus = z.infer<typeof offerStatusSchema>;
+
+/** The fields that offers and orders share. */
+export const exchangeSchema = z.object({
+  id: idSchema,
+  listingId: idSchema,
+  buyerId: idSchema,
+  sellerId: idSchema,
+  partyIds: z.array(idSchema),
+  title: z.string(),
+  coverKey: mediaKeySchema.nullable(),
+  /** The items that the seller sends. */
+  items: z.array(itemSnapshotSchema),
+  deadlineAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+export type Exchange = z.infer<typeof exchangeSchema>;
+
+export const offerTermsSchema = z.object({
+  kind: z.enum(['buy', 'trade']),
+  amountCents: priceCentsSchema.nullable(),
+  tradeItems: z.array(itemSnapshotSchema),
+  revision: z.int().positive(),
+});
+export type OfferTerms = z.infer<typeof offerTermsSchema>;
+
+/** `offers/{listingId}_{buyerId}`: one thread per buyer and listing, holding its latest terms. */
+export const offerSchema = z.object({
+  ...exchangeSchema.shape,
+  ...offerTermsSchema.shape,
+  tradeItemIds: z.array(idSchema),
+  tradeParcel: parcelSchema.nullable(),
+  status: offerStatusSchema,
+  /** The party that proposed the latest terms. */
+  lastActorId: idSchema,
+  /** The party that has not opened the thread since its latest message. */
+  unreadUserId: idSchema.nullable(),
+  /** The order in which the buyer receives the listing's items. */
+  orderId: idSchema.nullable(),
+});
+export type Offer = z.infer<typeof offerSchema>;
+
+const messageBaseSchema = z.object({ id: idSchema, senderId: idSchema.nullable() });
+
+/** `offers/{id}/messages/{id}`, without `sentAt`, the server timestamp that orders them. */
+export const messageSchema = z.discriminatedUnion('kind', [
+  messageBaseSchema.extend({ kind: z.literal('text'), text: messageTextSchema }),
+  messageBaseSchema.extend({
+    kind: z.literal('terms'),
+    text: messageTextSchema,
+    terms: offerTermsSchema,
+  }),
+  messageBaseSchema.extend({ kind: z.literal('status'), status: offerStatusSchema }),
+]);
+export type Message = z.infer<typeof messageSchema>;
+
+const offerRevisionSchema = z.object({ offerId: idSchema, revision: z.int() });
+
+export const offerCallables = {
+  makeOffer: {
+    request: z.object({
+      requestId: requestIdSchema,
+      listingId: idSchema,
+      text: messageTextSchema,
+      proposal: z.discriminatedUnion('kind', [
+        z.object({ kind: z.literal('buy'), amountCents: priceCentsSchema }),
+        z.object({ kind: z.literal('trade'), items: itemSelectionsSchema, parcel: parcelSchema }),
+      ]),
+    }),
+    response: z.object({ offerId: idSchema }),
+  },
+  counterOffer: {
+    request: offerRevisionSchema.extend({
+      requestId: requestIdSchema,
+      amountCents: priceCentsSchema,
+      text: messageTextSchema,
+    }),
+    response: emptySchema,
+  },
+  acceptOffer: { request: offerRevisionSchema, response: emptySchema },
+  declineOffer: { request: offerRevisionSchema, response: emptySchema },
+  markOfferRead: { request: z.object({ offerId: idSchema }), response: emptySchema },
+};
