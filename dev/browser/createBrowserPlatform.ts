@@ -9,11 +9,13 @@ import { network } from './adapters/network';
 import { photoPicker } from './adapters/pickers';
 import { createFakeBilling } from '../fakes/fakeBilling';
 import { showChoiceDialog } from './adapters/showChoiceDialog';
+import { createFakePaymentCollector } from '../fakes/fakePaymentCollector';
 
 export function createBrowserPlatform(): Platform {
   const storage = createAsyncStorage('shelfwyrm');
   return {
     googleSignIn,
+    paymentCollector: createFakePaymentCollector(showChoiceDialog),
     billing: createFakeBilling(storage, showChoiceDialog),
     storage,
     network,

@@ -12,6 +12,7 @@ import { testGoogleSignIn } from './testLogin';
 import { TestLoginChooser } from './TestLoginChooser';
 import { createFakeBilling } from '../fakes/fakeBilling';
 import { showChoiceDialog } from './showChoiceDialog';
+import { createFakePaymentCollector } from '../fakes/fakePaymentCollector';
 
 const ports = getPorts(0);
 const functionsOrigin = getFunctionsOrigin(ports);
@@ -23,6 +24,7 @@ const dependencies: AppDependencies = {
   platform: {
     ...deviceAdapters,
     googleSignIn: testGoogleSignIn,
+    paymentCollector: createFakePaymentCollector(showChoiceDialog),
     billing: createFakeBilling(deviceAdapters.storage, showChoiceDialog),
   },
   firebase,

@@ -146,3 +146,29 @@ export const CANADIAN_COLLECTION: SeedCollection = {
     createSeedItem('board_game', 'Patchwork', 3499, { publisher: 'Lookout Games', photoHue: 320 }),
   ].map((item) => ({ ...item, currencyCode: 'CAD' })),
 };
+
+/** The collection of a seller who has no test login, so that every test account sees listings by others. */
+export const THIRD_PARTY_COLLECTION: SeedCollection = {
+  armies: [],
+  items: [
+    ...CITADEL_BASE,
+    createUnit('Green Knights', 900, [0, 0, 0, 6], { brand: 'Reaper', photoHue: 135 }),
+    createSeedItem('board_game', 'Frosthaven', 18000, {
+      publisher: 'Cephalofair Games',
+      photoHue: 205,
+    }),
+    createSeedItem('board_game', 'Dune: Imperium', 5000, {
+      publisher: 'Dire Wolf',
+      photoHue: 355,
+      condition: 'new_sealed',
+    }),
+    createSeedItem('book', 'Curse of Strahd', 4000, {
+      system: 'Dungeons & Dragons',
+      edition: '5th',
+      publisher: 'Wizards of the Coast',
+      photoHue: 300,
+    }),
+    createSeedItem('accessory', 'Gemstone dice', 4500, { photoHue: 165, condition: 'new_open' }),
+    createSeedItem('tool', 'Airbrush', 9000, { brand: 'Iwata' }),
+  ],
+};

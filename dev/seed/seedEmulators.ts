@@ -5,9 +5,18 @@ import { TEST_ACCOUNTS_BY_ID } from '../accounts';
 import { connectAdminApp } from '../emulators/adminApp';
 import type { Ports } from '../emulators/ports';
 import { createDevDependencies } from '../functions/createDevDependencies';
-import { BUYER_COLLECTION, CANADIAN_COLLECTION, SELLER_COLLECTION } from './collections';
+import {
+  BUYER_COLLECTION,
+  CANADIAN_COLLECTION,
+  SELLER_COLLECTION,
+  THIRD_PARTY_COLLECTION,
+} from './collections';
 import { createAccount } from './createAccount';
 import { seedCollection } from './seedCollection';
+import { seedMarketplace } from './seedMarketplace';
+import { createTraderFields } from './addresses';
+
+const THIRD_PARTY = { id: 'third-party', displayName: 'Priya Nair' };
 
 /** Creates the test accounts and their data, unless an earlier run did. */
 export async function seedEmulators(ports: Ports): Promise<void> {
@@ -20,11 +29,28 @@ export async function seedEmulators(ports: Ports): Promise<void> {
   if (existingUsers.some(Boolean)) return;
 
   console.log('Creating the seed data');
-  await createAccount(dependencies, seller, {});
-  await createAccount(dependencies, buyer, {});
+  const traders = {
+    seller: await createAccount(
+      dependencies,
+      seller,
+      createTraderFields(seller.displayName, 'portland'),
+    ),
+    buyer: await createAccount(
+      dependencies,
+      buyer,
+      createTraderFields(buyer.displayName, 'chicago'),
+    ),
+    thirdParty: await createAccount(
+      dependencies,
+      THIRD_PARTY,
+      createTraderFields(THIRD_PARTY.displayName, 'austin'),
+    ),
+  };
   await createAccount(dependencies, canadian, { country: 'CA' });
   await createAccount(dependencies, moderator, { isStaff: true });
   await seedCollection(firestore, seller.id, SELLER_COLLECTION);
   await seedCollection(firestore, buyer.id, BUYER_COLLECTION);
   await seedCollection(firestore, canadian.id, CANADIAN_COLLECTION);
+  await seedCollection(firestore, THIRD_PARTY.id, THIRD_PARTY_COLLECTION);
+  await seedMarketplace(traders);
 }

@@ -1,4 +1,9 @@
-import { onSnapshot, type DocumentReference, type SnapshotMetadata } from 'firebase/firestore';
+import {
+  onSnapshot,
+  type DocumentReference,
+  type Query,
+  type SnapshotMetadata,
+} from 'firebase/firestore';
 import type { z } from 'zod';
 import type { Observer, Subscribe } from './useSubscription';
 
@@ -30,6 +35,18 @@ export function listenToDocument<Data>(
       LISTEN_OPTIONS,
       createSnapshotHandler(observer, (snapshot) =>
         snapshot.exists() ? schema.parse(snapshot.data()) : null,
+      ),
+      observer.onError,
+    );
+}
+
+export function listenToQuery<Data>(query: Query, schema: z.ZodType<Data>): Subscribe<Data[]> {
+  return (observer) =>
+    onSnapshot(
+      query,
+      LISTEN_OPTIONS,
+      createSnapshotHandler(observer, ({ docs }) =>
+        docs.map((snapshot) => schema.parse(snapshot.data({ serverTimestamps: 'estimate' }))),
       ),
       observer.onError,
     );

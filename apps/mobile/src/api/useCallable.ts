@@ -1,10 +1,12 @@
 import type { AppError, CallableName, CallableRequest, CallableResponse } from '@shelfwyrm/types';
 import {
   useMutation,
+  useQueryClient,
   type UseMutationOptions,
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { useBackend } from './BackendContext';
+import { LISTING_FEED_QUERY_KEY } from './listings';
 
 type CallableOptions<Name extends CallableName> = Pick<
   UseMutationOptions<CallableResponse<Name>, AppError, CallableRequest<Name>>,
@@ -17,5 +19,11 @@ export function useCallable<Name extends CallableName>(
   options?: CallableOptions<Name>,
 ): UseMutationResult<CallableResponse<Name>, AppError, CallableRequest<Name>> {
   const { callFunction } = useBackend();
-  return useMutation({ ...options, mutationFn: (request) => callFunction(name, request) });
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...options,
+    mutationFn: (request) => callFunction(name, request),
+    // The feed is the only server data that no listener keeps current.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: LISTING_FEED_QUERY_KEY }),
+  });
 }

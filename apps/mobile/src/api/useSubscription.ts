@@ -10,8 +10,15 @@ export interface Observer<Data> {
 /** Starts a listener and returns the function that stops it. */
 export type Subscribe<Data> = (observer: Observer<Data>) => () => void;
 
-/** Keeps the latest value of a listener, and restarts the listener when `key` changes. */
-export function useSubscription<Data>(key: string, subscribe: Subscribe<Data>): QueryState<Data> {
+/**
+ * Keeps the latest value of a listener. A new `key` restarts the listener and clears the value; a
+ * new `version` restarts it and keeps the value until the next one arrives.
+ */
+export function useSubscription<Data>(
+  key: string,
+  subscribe: Subscribe<Data>,
+  version = 0,
+): QueryState<Data> {
   const [attemptCount, setAttemptCount] = useState(0);
   const [state, setState] = useState<{ attemptKey: string; data?: Data; error?: Error }>();
   const attemptKey = `${key}#${attemptCount}`;
@@ -23,7 +30,7 @@ export function useSubscription<Data>(key: string, subscribe: Subscribe<Data>): 
         onData: (data) => setState({ attemptKey, data }),
         onError: (error) => setState({ attemptKey, error: convertFirebaseError(error) }),
       }),
-    [attemptKey],
+    [attemptKey, version],
   );
 
   const currentState = state?.attemptKey === attemptKey ? state : undefined;

@@ -6,6 +6,8 @@ import type { QueryState } from '@/lib/queryState';
 import { useIsOnline } from '@/platform/useIsOnline';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { MissingState } from './MissingState';
+import { ScrollBody } from './ScrollBody';
 import { Skeleton } from './Skeleton';
 
 export function ErrorState({
@@ -42,11 +44,26 @@ export function QueryPlaceholder({ query }: { query: QueryState<unknown> }): Rea
   return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />;
 }
 
-interface QueryViewProps<Data> {
-  query: QueryState<Data>;
+interface DocumentViewProps<Data> {
+  query: QueryState<Data | null>;
+  missingMessage: string;
   children: (data: Data) => ReactNode;
 }
 
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
-  return query.data === undefined ? <QueryPlaceholder query={query} /> : children(query.data);
+/** Every state of a screen that shows one document. */
+export function DocumentView<Data>({
+  query,
+  missingMessage,
+  children,
+}: DocumentViewProps<Data>): ReactNode {
+  if (query.data) return children(query.data);
+  return (
+    <ScrollBody>
+      {query.data === null ? (
+        <MissingState message={missingMessage} />
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
+    </ScrollBody>
+  );
 }

@@ -5,3 +5,8 @@ export interface QueryState<Data> {
   error: Error | null;
   refetch: () => unknown;
 }
+
+export interface ListState<Data> extends QueryState<Data[]> {
+  /** Present when more rows may exist. */
+  loadMore: (() => void) | undefined;
+}

@@ -9,6 +9,8 @@ export type ItemEditorParams =
 
 export type TabParamList = {
   Inventory: undefined;
+  ListingFeed: undefined;
+  Inbox: undefined;
   Profile: undefined;
 };
 
@@ -21,6 +23,15 @@ export type RootStackParamList = {
   Scan: undefined;
   EditProfile: undefined;
   Suggestion: undefined;
+  Moderation: undefined;
+  Address: undefined;
+  BlockedUsers: undefined;
+  PublicProfile: { userId: string };
+  OfferThread: { offerId: string };
+  ProposeTrade: { listingId: string };
+  MyListings: undefined;
+  CreateListing: { itemIds: string[] };
+  Listing: { listingId: string };
   Paywall: undefined;
 };
 

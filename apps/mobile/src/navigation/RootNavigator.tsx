@@ -9,6 +9,7 @@ import { CreateProfileScreen } from '@/screens/onboarding/CreateProfileScreen';
 import { ProfileLoadingScreen } from '@/screens/onboarding/ProfileLoadingScreen';
 import { SignInScreen } from '@/screens/onboarding/SignInScreen';
 import { StackNavigator } from './StackNavigator';
+import { MarketplaceProvider } from '@/features/marketplace/MarketplaceProvider';
 
 function AccountNavigator({ identity }: { identity: Identity }): ReactNode {
   const userQuery = useUserDocument(identity.userId);
@@ -19,7 +20,9 @@ function AccountNavigator({ identity }: { identity: Identity }): ReactNode {
     <UserContext value={user}>
       <InventoryProvider userId={user.id}>
         <ScanQuotaProvider>
-          <StackNavigator />
+          <MarketplaceProvider>
+            <StackNavigator />
+          </MarketplaceProvider>
         </ScanQuotaProvider>
       </InventoryProvider>
     </UserContext>

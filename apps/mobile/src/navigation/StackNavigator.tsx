@@ -11,6 +11,15 @@ import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
 import { SuggestionScreen } from '@/screens/profile/SuggestionScreen';
 import { ScanScreen } from '@/screens/scan/ScanScreen';
 import { PaywallScreen } from '@/screens/scan/PaywallScreen';
+import { ListingScreen } from '@/screens/listings/ListingScreen';
+import { CreateListingScreen } from '@/screens/listings/CreateListingScreen';
+import { MyListingsScreen } from '@/screens/listings/MyListingsScreen';
+import { ProposeTradeScreen } from '@/screens/offers/ProposeTradeScreen';
+import { OfferThreadScreen } from '@/screens/offers/OfferThreadScreen';
+import { PublicProfileScreen } from '@/screens/profile/PublicProfileScreen';
+import { BlockedUsersScreen } from '@/screens/profile/BlockedUsersScreen';
+import { AddressScreen } from '@/screens/profile/AddressScreen';
+import { ModerationScreen } from '@/screens/moderation/ModerationScreen';
 import { usePalette } from '@/theme/ThemeContext';
 import { TabNavigator } from './TabNavigator';
 
@@ -46,6 +55,15 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Suggestion" component={SuggestionScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="Listing" component={ListingScreen} />
+        <Stack.Screen name="CreateListing" component={CreateListingScreen} />
+        <Stack.Screen name="MyListings" component={MyListingsScreen} />
+        <Stack.Screen name="ProposeTrade" component={ProposeTradeScreen} />
+        <Stack.Screen name="OfferThread" component={OfferThreadScreen} />
+        <Stack.Screen name="PublicProfile" component={PublicProfileScreen} />
+        <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+        <Stack.Screen name="Address" component={AddressScreen} />
+        <Stack.Screen name="Moderation" component={ModerationScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,7 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import { SIZES, SPACING, TYPOGRAPHY } from '@shelfwyrm/tokens';
+import { FONTS, SIZES, SPACING, TYPOGRAPHY } from '@shelfwyrm/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Gem from 'lucide-react-native/icons/gem';
@@ -13,6 +13,13 @@ import type { TabParamList } from '@/lib/routes';
 import { InventoryScreen } from '@/screens/inventory/InventoryScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { usePalette } from '@/theme/ThemeContext';
+import { canUseMarketplace } from '@shelfwyrm/logic';
+import Compass from 'lucide-react-native/icons/compass';
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useUser } from '@/auth/SessionContext';
+import { useInboxCounts } from '@/features/inbox/useInboxCounts';
+import { InboxScreen } from '@/screens/inbox/InboxScreen';
+import { ListingFeedScreen } from '@/screens/listings/ListingFeedScreen';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -26,12 +33,15 @@ function createTabOptions(title: string, icon: LucideIcon): BottomTabNavigationO
 export function TabNavigator(): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const hasMarketplace = canUseMarketplace(useUser());
+  const { offerCount } = useInboxCounts();
   return (
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: palette.textMuted,
         tabBarLabelStyle: TYPOGRAPHY.tabLabel,
+        tabBarBadgeStyle: { fontFamily: FONTS.semibold, color: palette.onAccent },
         tabBarStyle: { height: SIZES.floatingButton + bottom, paddingTop: SPACING.xxs },
       }}
     >
@@ -40,6 +50,20 @@ export function TabNavigator(): ReactNode {
         component={InventoryScreen}
         options={createTabOptions('Hoard', Gem)}
       />
+      {hasMarketplace && (
+        <>
+          <Tabs.Screen
+            name="ListingFeed"
+            component={ListingFeedScreen}
+            options={createTabOptions('Discover', Compass)}
+          />
+          <Tabs.Screen
+            name="Inbox"
+            component={InboxScreen}
+            options={{ ...createTabOptions('Inbox', Inbox), tabBarBadge: offerCount || undefined }}
+          />
+        </>
+      )}
       <Tabs.Screen
         name="Profile"
         component={ProfileScreen}

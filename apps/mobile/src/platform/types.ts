@@ -105,10 +105,19 @@ export interface Billing {
   finish: (receipt: string) => Promise<void>;
 }
 
+/** The payment vendor's own screens. Each method resolves to `null` when the user cancels. */
+export interface PaymentCollector {
+  /** Resolves to a token that `PaymentGateway.authorize` accepts. */
+  collectPaymentToken: (totalCents: number) => Promise<string | null>;
+  /** Resolves to an account id that `PaymentGateway.payout` accepts. */
+  collectPayoutAccountId: () => Promise<string | null>;
+}
+
 /** The adapters for outside services. `null` disables the feature that needs it. */
 export interface ServiceAdapters {
   googleSignIn: GoogleSignIn;
   billing: Billing | null;
+  paymentCollector: PaymentCollector | null;
 }
 
 export type Platform = DeviceAdapters & ServiceAdapters;

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Item } from '@shelfwyrm/types';
 import type { ReactNode } from 'react';
 import { useInventory } from '@/auth/SessionContext';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { getMessageForCode } from '@/lib/errorMessages';
 import { formatCount } from '@/lib/formatCount';
 import { showToast } from '@/state/toastStore';
 
@@ -12,6 +14,7 @@ interface DeleteItemsSheetProps {
 }
 
 export function DeleteItemsSheet({ items, onDeleted, onClose }: DeleteItemsSheetProps): ReactNode {
+  const navigation = useNavigation();
   const inventory = useInventory();
   const subject = items.length === 1 ? items[0]?.name : formatCount(items.length, 'item');
 
@@ -21,6 +24,19 @@ export function DeleteItemsSheet({ items, onDeleted, onClose }: DeleteItemsSheet
     onDeleted();
   }
 
+  const listedItem = items.find((item) => item.listedIn !== null);
+  const listingId = listedItem?.listedIn;
+  if (listingId) {
+    return (
+      <ConfirmSheet
+        title={getMessageForCode('item_listed')}
+        message={`${listedItem.name} is in a listing, so it can't be deleted yet.`}
+        confirmLabel="View listing"
+        onConfirm={() => navigation.navigate('Listing', { listingId })}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <ConfirmSheet
       title={`Delete ${subject}?`}

@@ -24,6 +24,7 @@ function ItemBadges({ item }: { item: Item }): ReactNode {
   return (
     <Row wrap gap="xs">
       {item.listedIn !== null && <Badge label="Listed" tone="accent" />}
+      {item.tradeOfferId !== null && <Badge label="In a trade" tone="accent" />}
       {item.quantity !== 1 && (
         <Badge label={item.quantity === 0 ? 'None left' : `×${item.quantity}`} />
       )}

@@ -1,8 +1,9 @@
-import Shield from 'lucide-react-native/icons/shield';
-import Trash from 'lucide-react-native/icons/trash';
+import { useNavigation } from '@react-navigation/native';
+import { canUseMarketplace, isItemAvailable } from '@shelfwyrm/logic';
+import { LIMITS } from '@shelfwyrm/types';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useInventoryState } from '@/auth/SessionContext';
+import { useInventoryState, useUser } from '@/auth/SessionContext';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Footer } from '@/components/Footer';
@@ -11,6 +12,7 @@ import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { AssignArmySheet } from '@/features/armies/AssignArmySheet';
 import { useDisclosure } from '@/lib/useDisclosure';
+import { showToast } from '@/state/toastStore';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { DeleteItemsSheet } from './DeleteItemsSheet';
 
@@ -24,8 +26,19 @@ export function SelectionBar({ selectedIds, onSelectAll, onDone }: SelectionBarP
   const itemsById = useInventoryState((state) => state.items);
   const items = [...selectedIds].flatMap((id) => itemsById.get(id) ?? []);
   const miniatures = items.filter((item) => item.category === 'miniature');
+  const sellableIds = items.filter(isItemAvailable).map((item) => item.id);
+  const hasMarketplace = canUseMarketplace(useUser());
+  const navigation = useNavigation();
   const assignSheet = useDisclosure();
   const deleteSheet = useDisclosure();
+
+  function sellItems(): void {
+    if (sellableIds.length > LIMITS.bundleItemCount)
+      return showToast(`A bundle can hold up to ${LIMITS.bundleItemCount} items.`, 'danger');
+    onDone();
+    navigation.navigate('CreateListing', { itemIds: sellableIds });
+  }
+
   return (
     <Footer isAboveTabBar>
       <Row>
@@ -39,14 +52,18 @@ export function SelectionBar({ selectedIds, onSelectAll, onDone }: SelectionBarP
         buttons={[
           {
             label: 'Assign',
-            icon: Shield,
             variant: 'secondary',
             isDisabled: miniatures.length === 0,
             onPress: assignSheet.open,
           },
+          hasMarketplace && {
+            label: 'Sell',
+            variant: 'secondary',
+            isDisabled: sellableIds.length === 0,
+            onPress: sellItems,
+          },
           {
             label: 'Delete',
-            icon: Trash,
             variant: 'danger',
             isDisabled: items.length === 0,
             onPress: deleteSheet.open,

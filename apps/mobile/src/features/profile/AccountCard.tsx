@@ -8,6 +8,8 @@ import { RowGroup } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { useCountryOptions } from './useCountryOptions';
+import { canUseMarketplace } from '@shelfwyrm/logic';
+import { RatingSummary } from './MemberRow';
 
 export function AccountCard(): ReactNode {
   const navigation = useNavigation();
@@ -26,7 +28,9 @@ export function AccountCard(): ReactNode {
             onPress={() => navigation.navigate('EditProfile')}
           />
         }
-      />
+      >
+        {(canUseMarketplace(user) || user.ratingCount > 0) && <RatingSummary {...user} />}
+      </ListRow>
     </RowGroup>
   );
 }

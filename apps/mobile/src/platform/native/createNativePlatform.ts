@@ -31,5 +31,6 @@ export function createNativePlatform(config: Pick<NativeConfig, 'google'>): Plat
     ...createDeviceAdapters(),
     googleSignIn: createGoogleSignIn(config.google),
     billing: null,
+    paymentCollector: null,
   };
 }

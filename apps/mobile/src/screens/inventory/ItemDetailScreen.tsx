@@ -1,14 +1,13 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { ButtonRow } from '@/components/ButtonRow';
 import { IconButton } from '@/components/IconButton';
 import { MissingState } from '@/components/MissingState';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { CATEGORIES } from '@/features/inventory/categories';
 import { DeleteItemsSheet } from '@/features/inventory/DeleteItemsSheet';
+import { ItemActions } from '@/features/inventory/ItemActions';
 import { ItemFacts } from '@/features/inventory/ItemFacts';
 import { ItemSummary } from '@/features/inventory/ItemSummary';
 import { useItem } from '@/features/inventory/useItems';
@@ -41,19 +40,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
         </>
       }
     >
-      <ScrollBody
-        footer={
-          <ButtonRow
-            buttons={[
-              {
-                label: 'Edit',
-                icon: Pencil,
-                onPress: () => navigation.push('ItemEditor', { mode: 'edit', itemId }),
-              },
-            ]}
-          />
-        }
-      >
+      <ScrollBody footer={<ItemActions item={item} />}>
         <ItemSummary item={item} />
         <ItemFacts item={item} />
       </ScrollBody>

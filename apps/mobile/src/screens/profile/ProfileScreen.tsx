@@ -9,6 +9,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Section';
 import { ScanQuotaCard } from '@/features/billing/ScanQuotaCard';
+import { MarketplaceSection } from '@/features/profile/MarketplaceSection';
 
 export function ProfileScreen(): ReactNode {
   const navigation = useNavigation();
@@ -27,6 +28,7 @@ export function ProfileScreen(): ReactNode {
             />
           </ScanQuotaCard>
         </Section>
+        <MarketplaceSection />
         <SettingsSections />
       </ScrollBody>
     </TabScreen>

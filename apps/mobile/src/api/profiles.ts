@@ -1,0 +1,31 @@
+import { idSchema, publicProfileSchema, type PublicProfile } from '@shelfwyrm/types';
+import { deleteDoc, doc, setDoc } from 'firebase/firestore';
+import { z } from 'zod';
+import type { QueryState } from '@/lib/queryState';
+import { useBackend } from './BackendContext';
+import { listenToQuery } from './listeners';
+import { buildBlockedUsersQuery } from './queries';
+import { useFirestoreWrite, type FirestoreWrite } from './useFirestoreWrite';
+import { useLiveDocument } from './useLiveData';
+import { useSubscription } from './useSubscription';
+
+const blockedUserIdSchema = z.object({ id: idSchema }).transform(({ id }) => id);
+
+export function usePublicProfile(userId: string): QueryState<PublicProfile | null> {
+  return useLiveDocument(`publicProfiles/${userId}`, publicProfileSchema);
+}
+
+export function useBlockedUserIds(userId: string): QueryState<string[]> {
+  const { firestore } = useBackend();
+  return useSubscription(
+    userId,
+    listenToQuery(buildBlockedUsersQuery(firestore, userId), blockedUserIdSchema),
+  );
+}
+
+export function useSetBlocked(userId: string, blockedUserId: string): FirestoreWrite<boolean> {
+  return useFirestoreWrite((firestore, isBlocked) => {
+    const reference = doc(firestore, 'users', userId, 'blockedUsers', blockedUserId);
+    return isBlocked ? setDoc(reference, { id: blockedUserId }) : deleteDoc(reference);
+  });
+}

@@ -1,0 +1,92 @@
+import { selectFilterKey, type ListingSearch } from '@shelfwyrm/logic';
+import { collection, orderBy, query, where, type Firestore, type Query } from 'firebase/firestore';
+
+// Rules do not filter, so each query repeats the conditions of the rule that allows it.
+
+export interface PriceRange {
+  minCents: number;
+  maxCents: number;
+}
+
+export interface ListingFilter extends ListingSearch {
+  priceRange: PriceRange | null;
+}
+
+function buildPublicListingsQuery(firestore: Firestore): Query {
+  return query(
+    collection(firestore, 'listings'),
+    where('status', '==', 'active'),
+    where('isHidden', '==', false),
+  );
+}
+
+/** Newest first; with a price range, cheapest first, so that the index scan stays within the range. */
+export function buildListingFeedQuery(firestore: Firestore, filter: ListingFilter): Query {
+  const { priceRange } = filter;
+  const priceConstraints = priceRange
+    ? [
+        where('priceCents', '>=', priceRange.minCents),
+        where('priceCents', '<=', priceRange.maxCents),
+        orderBy('priceCents'),
+      ]
+    : [];
+  return query(
+    buildPublicListingsQuery(firestore),
+    where('filterKeys', 'array-contains', selectFilterKey(filter)),
+    ...priceConstraints,
+    orderBy('createdAt', 'desc'),
+  );
+}
+
+export function buildSellerListingsQuery(
+  firestore: Firestore,
+  sellerId: string,
+  scope: 'all' | 'public',
+): Query {
+  const listings =
+    scope === 'all' ? collection(firestore, 'listings') : buildPublicListingsQuery(firestore);
+  return query(listings, where('sellerId', '==', sellerId), orderBy('createdAt', 'desc'));
+}
+
+export function buildInboxQuery(
+  firestore: Firestore,
+  collectionName: 'offers' | 'orders',
+  userId: string,
+): Query {
+  return query(
+    collection(firestore, collectionName),
+    where('partyIds', 'array-contains', userId),
+    orderBy('updatedAt', 'desc'),
+  );
+}
+
+export function buildMessagesQuery(firestore: Firestore, offerId: string): Query {
+  return query(collection(firestore, 'offers', offerId, 'messages'), orderBy('sentAt', 'desc'));
+}
+
+export function buildBlockedUsersQuery(firestore: Firestore, userId: string): Query {
+  return collection(firestore, 'users', userId, 'blockedUsers');
+}
+
+export function buildOpenReportsQuery(firestore: Firestore): Query {
+  return query(
+    collection(firestore, 'reports'),
+    where('status', '==', 'open'),
+    orderBy('createdAt'),
+  );
+}
+
+export type ModerationActionScope = 'all' | 'activeSuspensions';
+
+export function buildModerationActionsQuery(
+  firestore: Firestore,
+  scope: ModerationActionScope,
+): Query {
+  const constraints =
+    scope === 'all' ? [] : [where('decision', '==', 'suspend'), where('undo', '==', null)];
+  return query(
+    collection(firestore, 'moderationActions'),
+    ...constraints,
+    orderBy('createdAt', 'desc'),
+  );
+}

@@ -1,0 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
+import { useBackend } from '@/api/BackendContext';
+import { useUser } from './SessionContext';
+
+export function useIsStaff(): boolean {
+  const { auth } = useBackend();
+  const { data } = useQuery({
+    queryKey: ['isStaff', useUser().id],
+    queryFn: async () => (await auth.currentUser?.getIdTokenResult())?.claims.staff === true,
+  });
+  return data ?? false;
+}

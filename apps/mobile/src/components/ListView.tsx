@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import type { ListState } from '@/lib/queryState';
+import { Button } from './Button';
+import { QueryPlaceholder } from './QueryView';
+
+interface ListViewProps<Row> {
+  list: ListState<Row>;
+  empty: ReactNode;
+  children: (rows: Row[]) => ReactNode;
+}
+
+/** Every state of a paged list. */
+export function ListView<Row>({ list, empty, children }: ListViewProps<Row>): ReactNode {
+  if (!list.data) return <QueryPlaceholder query={list} />;
+  if (list.data.length === 0) return empty;
+  return (
+    <>
+      {children(list.data)}
+      {list.loadMore && <Button label="Show more" variant="secondary" onPress={list.loadMore} />}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { isOfferUnanswered } from '@shelfwyrm/logic';
+import type { Listing } from '@shelfwyrm/types';
+import type { ReactNode } from 'react';
+import { useCallable } from '@/api/useCallable';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { useMarketplace } from '@/features/marketplace/MarketplaceProvider';
+import { OfferAmountSheet } from '@/features/offers/OfferAmountSheet';
+import { useDisclosure } from '@/lib/useDisclosure';
+import { usePriceLabel } from './listingLabels';
+
+export function BuyerActions({ listing }: { listing: Listing }): ReactNode {
+  const navigation = useNavigation();
+  const { id: listingId, tradeOnly } = listing;
+  const priceLabel = usePriceLabel(listing);
+  const offerSheet = useDisclosure();
+  const makeOffer = useCallable('makeOffer', {
+    onSuccess: (response) => navigation.navigate('OfferThread', response),
+  });
+  const ownOffer = useMarketplace().offers.data?.find(
+    (offer) => offer.listingId === listingId && isOfferUnanswered(offer),
+  );
+
+  return (
+    <>
+      {ownOffer ? (
+        <Button
+          label="View your offer"
+          variant="secondary"
+          onPress={() =>
+            navigation.navigate('OfferThread', { offerId: ownOffer.id }, { pop: true })
+          }
+        />
+      ) : (
+        <ButtonRow
+          buttons={[
+            !tradeOnly && { label: 'Make offer', variant: 'secondary', onPress: offerSheet.open },
+            {
+              label: 'Propose trade',
+              variant: tradeOnly ? 'primary' : 'secondary',
+              onPress: () => navigation.navigate('ProposeTrade', { listingId }),
+            },
+          ]}
+        />
+      )}
+      {offerSheet.isOpen && (
+        <OfferAmountSheet
+          title="Make an offer"
+          hint={`Listed at ${priceLabel}. Shipping is added at checkout.`}
+          onSubmit={({ amountCents, ...request }) =>
+            makeOffer.mutateAsync({ ...request, listingId, proposal: { kind: 'buy', amountCents } })
+          }
+          onClose={offerSheet.close}
+        />
+      )}
+    </>
+  );
+}

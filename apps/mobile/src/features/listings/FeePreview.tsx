@@ -1,0 +1,25 @@
+import { calculateFees } from '@shelfwyrm/logic';
+import { priceCentsSchema } from '@shelfwyrm/types';
+import type { ReactNode } from 'react';
+import { FactList } from '@/components/FactList';
+import { parseDollars } from '@/features/marketplace/formSchemas';
+import { usePlatform } from '@/platform/PlatformContext';
+import { useFormatters } from '@/platform/useFormatters';
+
+/** The fee and the payout for a price as it is typed. */
+export function FeePreview({ priceText }: { priceText: string }): ReactNode {
+  const { formatDollars } = useFormatters();
+  const priceCents =
+    priceCentsSchema.safeParse(parseDollars(priceText, usePlatform().locale.languageTag)).data ?? 0;
+  const { feeCents, payoutCents } = calculateFees(priceCents);
+  return (
+    <FactList
+      title="If it sells"
+      footnote="No listing fee. The buyer pays for shipping."
+      facts={[
+        { label: 'Fee (7.9%)', value: formatDollars(feeCents), isFigure: true },
+        { label: 'You receive', value: formatDollars(payoutCents), isFigure: true, isTotal: true },
+      ]}
+    />
+  );
+}

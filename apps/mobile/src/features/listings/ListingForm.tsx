@@ -1,0 +1,90 @@
+import Landmark from 'lucide-react-native/icons/landmark';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useUser } from '@/auth/SessionContext';
+import { Button } from '@/components/Button';
+import { ChipField } from '@/components/form/ChipField';
+import { TextField } from '@/components/form/TextField';
+import { useFieldBinding } from '@/components/form/useFieldBinding';
+import { ScrollBody } from '@/components/ScrollBody';
+import { DiscardGuard } from '@/components/sheets/DiscardGuard';
+import { createOptions } from '@/components/sheets/OptionSheet';
+import { SubmitButton } from '@/components/SubmitButton';
+import { DOLLAR_INPUT_PROPS } from '@/features/marketplace/dollarInputProps';
+import { ItemSelectionField } from '@/features/marketplace/ItemSelectionField';
+import { ParcelField } from '@/features/marketplace/ParcelField';
+import { SuspensionBanner } from '@/features/marketplace/SuspensionBanner';
+import { usePayoutSetup } from '@/features/marketplace/usePayoutSetup';
+import { PhotosField } from '@/features/photos/PhotosField';
+import { showFirstFieldError } from '@/components/form/showFirstFieldError';
+import { FeePreview } from './FeePreview';
+import { useListingForm } from './useListingForm';
+import { usePublishListing } from './usePublishListing';
+
+const SALE_TYPE_OPTIONS = createOptions({ priced: 'Sale or trade', tradeOnly: 'Trade only' });
+
+interface ListingFormProps {
+  itemIds: readonly string[];
+  onPublished: (listingId: string) => void;
+}
+
+export function ListingForm({ itemIds, onPublished }: ListingFormProps): ReactNode {
+  const { control, formState, handleSubmit, setItems } = useListingForm(itemIds);
+  const saleType = useFieldBinding(control, 'saleType');
+  const photos = useFieldBinding(control, 'photos');
+  const priceText = useWatch({ control, name: 'priceCents' });
+  const publishListing = usePublishListing();
+  const payoutSetup = usePayoutSetup();
+  const needsPayoutAccount = useUser().payoutAccountId === null && saleType.value === 'priced';
+  const submitForm = handleSubmit(
+    (fields) => publishListing.mutate(fields, { onSuccess: ({ id }) => onPublished(id) }),
+    showFirstFieldError,
+  );
+
+  return (
+    <ScrollBody
+      footer={
+        needsPayoutAccount ? (
+          <Button
+            label="Set up payouts to publish"
+            icon={Landmark}
+            isLoading={payoutSetup.isPending}
+            onPress={payoutSetup.mutate}
+          />
+        ) : (
+          <SubmitButton label="Publish listing" mutation={publishListing} onPress={submitForm} />
+        )
+      }
+    >
+      <SuspensionBanner />
+      <ItemSelectionField
+        label="Items"
+        hint="Several items make a bundle. Your notes and the price you paid stay private."
+        {...useFieldBinding(control, 'items')}
+        onChange={setItems}
+      />
+      <TextField control={control} name="title" label="Title" />
+      <ChipField label="Offered for" options={SALE_TYPE_OPTIONS} {...saleType} />
+      {saleType.value === 'priced' && (
+        <>
+          <TextField control={control} name="priceCents" label="Price" {...DOLLAR_INPUT_PROPS} />
+          <FeePreview priceText={priceText} />
+        </>
+      )}
+      <PhotosField
+        photos={photos.value}
+        onChange={photos.onChange}
+        hint="Everyone browsing Discover can see these."
+      />
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="Wear, missing parts, how it was stored"
+        multiline
+      />
+      <ParcelField {...useFieldBinding(control, 'parcel')} />
+      <DiscardGuard isDirty={formState.isDirty} />
+    </ScrollBody>
+  );
+}

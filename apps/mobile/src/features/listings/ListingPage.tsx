@@ -1,0 +1,74 @@
+import { isListingEditable, isListingPublic } from '@shelfwyrm/logic';
+import type { Listing } from '@shelfwyrm/types';
+import Flag from 'lucide-react-native/icons/flag';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useUser } from '@/auth/SessionContext';
+import { Badge } from '@/components/Badge';
+import { Banner } from '@/components/Banner';
+import { RowGroup } from '@/components/Card';
+import { PromptButtons } from '@/components/PromptButtons';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Section } from '@/components/Section';
+import { Row, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { TextSection } from '@/components/TextSection';
+import { BundleArtwork } from '@/features/marketplace/BundleArtwork';
+import { SnapshotFacts, SnapshotList } from '@/features/marketplace/SnapshotList';
+import { useReportPrompt } from '@/features/moderation/useReportPrompt';
+import { MemberRow } from '@/features/profile/MemberRow';
+import { BuyerActions } from './BuyerActions';
+import { describeListing, getListingBadge, usePriceLabel } from './listingLabels';
+import { ListingStatusBanner } from './ListingStatusBanner';
+import { SellerActions } from './SellerActions';
+
+export function ListingPage({ listing }: { listing: Listing }): ReactNode {
+  const isSeller = useUser().id === listing.sellerId;
+  const reportPrompt = useReportPrompt({ targetType: 'listing', targetId: listing.id });
+  const [firstItem, ...otherItems] = listing.items;
+  const footer = isSeller
+    ? isListingEditable(listing) && <SellerActions listing={listing} />
+    : isListingPublic(listing) && <BuyerActions listing={listing} />;
+
+  return (
+    <ScrollBody footer={footer}>
+      <ListingStatusBanner listing={listing} />
+      <BundleArtwork bundle={listing} variant="hero" />
+      <Stack gap="xs">
+        <Row wrap justify="space-between">
+          <Text variant="figureLarge" color="accent">
+            {usePriceLabel(listing)}
+          </Text>
+          {isSeller && <Badge {...getListingBadge(listing)} />}
+        </Row>
+        <Text selectable role="heading" variant="title">
+          {listing.title}
+        </Text>
+        <Text color="muted">{describeListing(listing)}</Text>
+      </Stack>
+      <Section title="Seller">
+        <RowGroup>
+          <MemberRow userId={listing.sellerId} />
+        </RowGroup>
+      </Section>
+      <TextSection title="Description" text={listing.description} />
+      {firstItem && otherItems.length === 0 ? (
+        <SnapshotFacts item={firstItem} />
+      ) : (
+        <SnapshotList title="In this bundle" items={listing.items} />
+      )}
+      {!isSeller && !listing.tradeOnly && (
+        <Banner
+          tone="success"
+          icon={ShieldCheck}
+          message="Your payment is held in escrow until the parcel arrives."
+        />
+      )}
+      {!isSeller && (
+        <PromptButtons
+          buttons={[{ label: 'Report', icon: Flag, variant: 'secondary', prompt: reportPrompt }]}
+        />
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { shippingAddressSchema, type ShippingAddress } from '@shelfwyrm/types';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useUpdateUser } from '@/api/account';
+import { useBackend } from '@/api/BackendContext';
+import { useUser } from '@/auth/SessionContext';
+import { FieldRow } from '@/components/form/FieldRow';
+import { SelectField } from '@/components/form/SelectField';
+import { TextField } from '@/components/form/TextField';
+import { useFieldBinding } from '@/components/form/useFieldBinding';
+import { ScrollBody } from '@/components/ScrollBody';
+import { DiscardGuard } from '@/components/sheets/DiscardGuard';
+import { createOptions } from '@/components/sheets/OptionSheet';
+import { Stack } from '@/components/Stack';
+import { SubmitButton } from '@/components/SubmitButton';
+import { Text } from '@/components/Text';
+import { US_STATE_NAMES } from './usStates';
+
+const STATE_OPTIONS = createOptions(US_STATE_NAMES);
+const EMPTY_ADDRESS: ShippingAddress = {
+  fullName: '',
+  street: '',
+  unit: '',
+  city: '',
+  state: '',
+  zip: '',
+  country: 'US',
+};
+
+export function AddressForm({ onSaved }: { onSaved?: () => void }): ReactNode {
+  const user = useUser();
+  const { callFunction } = useBackend();
+  const updateUser = useUpdateUser(user.id);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(shippingAddressSchema),
+    defaultValues: user.shippingAddress?.country === 'US' ? user.shippingAddress : EMPTY_ADDRESS,
+  });
+  const saveAddress = useMutation({
+    async mutationFn(shippingAddress: ShippingAddress) {
+      await callFunction('validateAddress', shippingAddress);
+      await updateUser.mutateAsync({ shippingAddress });
+    },
+    onSuccess: onSaved,
+  });
+
+  return (
+    <Stack gap="lg">
+      <Text color="muted">
+        Your US address sets the shipping price. It appears only on the shipping labels of your
+        orders.
+      </Text>
+      <TextField
+        control={control}
+        name="fullName"
+        label="Full name"
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <TextField
+        control={control}
+        name="street"
+        label="Street address"
+        autoComplete="address-line1"
+        autoCapitalize="words"
+      />
+      <TextField
+        control={control}
+        name="unit"
+        label="Apartment or suite"
+        placeholder="Optional"
+        autoComplete="address-line2"
+      />
+      <TextField control={control} name="city" label="City" autoCapitalize="words" />
+      <FieldRow>
+        <SelectField label="State" options={STATE_OPTIONS} {...useFieldBinding(control, 'state')} />
+        <TextField
+          control={control}
+          name="zip"
+          label="ZIP code"
+          inputMode="numeric"
+          autoComplete="postal-code"
+        />
+      </FieldRow>
+      <SubmitButton
+        label="Save address"
+        mutation={saveAddress}
+        onPress={handleSubmit((address) => saveAddress.mutate(address))}
+      />
+      <DiscardGuard isDirty={formState.isDirty} />
+    </Stack>
+  );
+}
+
+/** Asks for a shipping address, once, before it shows a screen's body. */
+export function AddressGate({ children }: { children: ReactNode }): ReactNode {
+  if (useUser().shippingAddress) return children;
+  return (
+    <ScrollBody>
+      <AddressForm />
+    </ScrollBody>
+  );
+}

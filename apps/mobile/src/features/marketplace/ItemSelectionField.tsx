@@ -1,0 +1,94 @@
+import { isItemAvailable } from '@shelfwyrm/logic';
+import { LIMITS, type Item, type ItemSelection } from '@shelfwyrm/types';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, type ReactNode } from 'react';
+import { useInventoryState } from '@/auth/SessionContext';
+import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/Card';
+import { Field, type FieldProps } from '@/components/form/Field';
+import { Stepper } from '@/components/form/Stepper';
+import { ListRow } from '@/components/ListRow';
+import { describeProduct } from '@/features/inventory/describeProduct';
+import { ItemArtwork } from '@/features/inventory/ItemArtwork';
+import { ItemPickerSheet } from '@/features/inventory/ItemPickerSheet';
+import { useSortedItems } from '@/features/inventory/useItems';
+import { useDisclosure } from '@/lib/useDisclosure';
+
+/** An item whose `quantity` is the number offered. `itemSelectionsSchema` reduces it to a selection. */
+export type SelectedItem = Item & ItemSelection;
+
+export function selectWholeItem(item: Item): SelectedItem {
+  return { ...item, itemId: item.id };
+}
+
+interface ItemSelectionFieldProps extends FieldProps {
+  value: SelectedItem[];
+  onChange: (items: SelectedItem[]) => void;
+}
+
+export function ItemSelectionField({
+  value,
+  onChange,
+  ...fieldProps
+}: ItemSelectionFieldProps): ReactNode {
+  const itemsById = useInventoryState((state) => state.items);
+  const items = useSortedItems();
+  const availableItems = useMemo(() => items.filter(isItemAvailable), [items]);
+  const picker = useDisclosure();
+
+  function renderItem(item: SelectedItem): ReactNode {
+    const ownedQuantity = itemsById.get(item.id)?.quantity ?? item.quantity;
+    const setQuantity = (quantity: number): void =>
+      onChange(value.map((other) => (other === item ? { ...item, quantity } : other)));
+    return (
+      <ListRow
+        key={item.id}
+        title={item.name}
+        subtitle={
+          ownedQuantity > 1 ? `${item.quantity} of your ${ownedQuantity}` : describeProduct(item)
+        }
+        leading={<ItemArtwork item={item} variant="thumbnail" />}
+      >
+        {ownedQuantity > 1 && (
+          <Stepper
+            label={`Quantity of ${item.name}`}
+            min={1}
+            max={ownedQuantity}
+            value={item.quantity}
+            onChange={setQuantity}
+          />
+        )}
+      </ListRow>
+    );
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <RowGroup>
+        {value.map(renderItem)}
+        <Button
+          label={value.length > 0 ? 'Add or remove items' : 'Choose items'}
+          icon={Plus}
+          variant="plain"
+          onPress={picker.open}
+        />
+      </RowGroup>
+      {picker.isOpen && (
+        <ItemPickerSheet
+          title="Choose items"
+          items={availableItems}
+          initialIds={value.map((item) => item.id)}
+          maxCount={LIMITS.bundleItemCount}
+          onConfirm={(chosenItems) =>
+            onChange(
+              chosenItems.map(
+                (item) => value.find(({ id }) => id === item.id) ?? selectWholeItem(item),
+              ),
+            )
+          }
+          onClose={picker.close}
+        />
+      )}
+    </Field>
+  );
+}

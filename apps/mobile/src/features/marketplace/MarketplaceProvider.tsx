@@ -1,0 +1,26 @@
+import type { Offer } from '@shelfwyrm/types';
+import type { ReactNode } from 'react';
+import { useOffers } from '@/api/offers';
+import { useBlockedUserIds } from '@/api/profiles';
+import { useUser } from '@/auth/SessionContext';
+import { createRequiredContext } from '@/lib/createRequiredContext';
+import type { ListState } from '@/lib/queryState';
+
+interface Marketplace {
+  offers: ListState<Offer>;
+  blockedUserIds: readonly string[];
+}
+
+const [MarketplaceContext, useMarketplace] =
+  createRequiredContext<Marketplace>('MarketplaceContext');
+export { useMarketplace };
+
+/** Listens, for the whole session, to the data that the inbox badge and several screens share. */
+export function MarketplaceProvider({ children }: { children: ReactNode }): ReactNode {
+  const userId = useUser().id;
+  const marketplace = {
+    offers: useOffers(userId),
+    blockedUserIds: useBlockedUserIds(userId).data ?? [],
+  };
+  return <MarketplaceContext value={marketplace}>{children}</MarketplaceContext>;
+}

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { messageTextSchema } from '@shelfwyrm/types';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useUser } from '@/auth/SessionContext';
+import { TextField } from '@/components/form/TextField';
+import { Sheet } from '@/components/sheets/Sheet';
+import { SubmitButton } from '@/components/SubmitButton';
+import { AddressForm } from '@/features/marketplace/AddressForm';
+import { DOLLAR_INPUT_PROPS } from '@/features/marketplace/dollarInputProps';
+import { createPriceTextSchema } from '@/features/marketplace/formSchemas';
+import { useRequestId } from '@/lib/useRequestId';
+import { usePlatform } from '@/platform/PlatformContext';
+
+interface OfferAmountSheetProps {
+  title: string;
+  hint: string;
+  onSubmit: (request: { requestId: string; amountCents: number; text: string }) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function OfferAmountSheet({
+  title,
+  hint,
+  onSubmit,
+  onClose,
+}: OfferAmountSheetProps): ReactNode {
+  const hasAddress = useUser().shippingAddress !== null;
+  const schema = z.object({
+    amountCents: createPriceTextSchema(usePlatform().locale.languageTag),
+    text: messageTextSchema,
+  });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { amountCents: '', text: '' },
+  });
+  const requestId = useRequestId();
+  const submission = useMutation({ mutationFn: onSubmit, onSuccess: onClose });
+
+  if (!hasAddress) {
+    return (
+      <Sheet title="Shipping address" isDirty onClose={onClose}>
+        <AddressForm />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={title}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={
+        <SubmitButton
+          label="Send offer"
+          mutation={submission}
+          onPress={form.handleSubmit((fields) => submission.mutate({ ...fields, requestId }))}
+        />
+      }
+    >
+      <TextField
+        control={form.control}
+        name="amountCents"
+        label="Your offer"
+        hint={hint}
+        {...DOLLAR_INPUT_PROPS}
+      />
+      <TextField control={form.control} name="text" label="Note" placeholder="Optional" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { getCounterpartyId } from '@shelfwyrm/logic';
+import type { Offer } from '@shelfwyrm/types';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCallable } from '@/api/useCallable';
+import { useUser } from '@/auth/SessionContext';
+import { Avatar } from '@/components/Avatar';
+import { ListRow } from '@/components/ListRow';
+import { Row } from '@/components/Stack';
+import { Touchable } from '@/components/Touchable';
+import { ExchangeThumbnail } from '@/features/marketplace/BundleArtwork';
+import { useDisplayName } from '@/features/profile/MemberRow';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { MessageComposer } from './MessageComposer';
+import { MessageList } from './MessageList';
+
+export function OfferThread({ offer }: { offer: Offer }): ReactNode {
+  const navigation = useNavigation();
+  const userId = useUser().id;
+  const counterpartyId = getCounterpartyId(offer, userId);
+  const counterpartyName = useDisplayName(counterpartyId);
+  const { bottom } = useSafeAreaInsets();
+
+  const markOfferRead = useCallable('markOfferRead').mutate;
+  const isReadingUnread = useIsFocused() && offer.unreadUserId === userId;
+  useEffect(() => {
+    if (isReadingUnread) markOfferRead({ offerId: offer.id });
+  }, [isReadingUnread, markOfferRead, offer.id, offer.updatedAt]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={layoutStyles.fill}
+    >
+      <Row style={[layoutStyles.readableWidth, layoutStyles.gutter]}>
+        <View style={layoutStyles.fill}>
+          <ListRow
+            isFlush
+            title={offer.title}
+            subtitle={`With ${counterpartyName}`}
+            leading={<ExchangeThumbnail exchange={offer} />}
+            trailing={null}
+            onPress={() =>
+              navigation.navigate('Listing', { listingId: offer.listingId }, { pop: true })
+            }
+          />
+        </View>
+        <Touchable
+          aria-label={`${counterpartyName}'s profile`}
+          onPress={() => navigation.navigate('PublicProfile', { userId: counterpartyId })}
+        >
+          <Avatar name={counterpartyName} />
+        </Touchable>
+      </Row>
+      <MessageList offer={offer} />
+      {offer.partyIds.includes(userId) && <MessageComposer offerId={offer.id} />}
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { estimateParcel } from '@shelfwyrm/logic';
+import {
+  itemSelectionsSchema,
+  messageTextSchema,
+  type ItemSelection,
+  type Listing,
+} from '@shelfwyrm/types';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useBackend } from '@/api/BackendContext';
+import { useInventory } from '@/auth/SessionContext';
+import { Banner } from '@/components/Banner';
+import { showFirstFieldError } from '@/components/form/showFirstFieldError';
+import { TextField } from '@/components/form/TextField';
+import { useFieldBinding } from '@/components/form/useFieldBinding';
+import { ScrollBody } from '@/components/ScrollBody';
+import { DiscardGuard } from '@/components/sheets/DiscardGuard';
+import { SubmitButton } from '@/components/SubmitButton';
+import { formatParcel, parcelTextSchema } from '@/features/marketplace/formSchemas';
+import { ItemSelectionField, type SelectedItem } from '@/features/marketplace/ItemSelectionField';
+import { ParcelField } from '@/features/marketplace/ParcelField';
+import { SnapshotList } from '@/features/marketplace/SnapshotList';
+import { useRequestId } from '@/lib/useRequestId';
+import { TRADE_TERMS_NOTICE } from './offerLabels';
+
+const formSchema = z.object({
+  items: z
+    .custom<SelectedItem[]>()
+    .transform((items): ItemSelection[] => items)
+    .pipe(itemSelectionsSchema),
+  parcel: parcelTextSchema,
+  text: messageTextSchema,
+});
+
+interface TradeFormProps {
+  listing: Listing;
+  onProposed: (offerId: string) => void;
+}
+
+export function TradeForm({ listing, onProposed }: TradeFormProps): ReactNode {
+  const inventory = useInventory();
+  const { callFunction } = useBackend();
+  const requestId = useRequestId();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { items: [], parcel: formatParcel(estimateParcel([])), text: '' },
+  });
+  const items = useFieldBinding(form.control, 'items');
+  const proposeTrade = useMutation({
+    async mutationFn({ text, ...terms }: z.output<typeof formSchema>) {
+      await inventory.flush();
+      return callFunction('makeOffer', {
+        requestId,
+        listingId: listing.id,
+        text,
+        proposal: { kind: 'trade', ...terms },
+      });
+    },
+    onSuccess: ({ offerId }) => onProposed(offerId),
+  });
+
+  function setItems(nextItems: SelectedItem[]): void {
+    if (!form.getFieldState('parcel').isDirty)
+      form.resetField('parcel', { defaultValue: formatParcel(estimateParcel(nextItems)) });
+    items.onChange(nextItems);
+  }
+
+  return (
+    <ScrollBody
+      footer={
+        <SubmitButton
+          label="Send proposal"
+          mutation={proposeTrade}
+          onPress={form.handleSubmit((fields) => proposeTrade.mutate(fields), showFirstFieldError)}
+        />
+      }
+    >
+      <SnapshotList title="You get" items={listing.items} />
+      <ItemSelectionField label="You send" {...items} onChange={setItems} />
+      <ParcelField {...useFieldBinding(form.control, 'parcel')} />
+      <TextField control={form.control} name="text" label="Note" placeholder="Optional" />
+      <Banner message={TRADE_TERMS_NOTICE} />
+      <DiscardGuard isDirty={form.formState.isDirty} />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,24 @@
+import { isOfferAwaitingCheckout, isOfferUnanswered } from '@shelfwyrm/logic';
+import type { Offer, OfferStatus } from '@shelfwyrm/types';
+import type { BadgeProps } from '@/components/Badge';
+import type { InboxStatus } from '@/features/inbox/inboxStatus';
+
+export const TRADE_TERMS_NOTICE =
+  'Trades have no fee. Each of you pays the shipping of what you receive, and only that shipping is held in escrow, not the value of the items.';
+
+export const BADGE_BY_OFFER_STATUS: Record<OfferStatus, BadgeProps> = {
+  open: { label: 'Waiting for an answer', tone: 'info' },
+  countered: { label: 'Waiting for an answer', tone: 'info' },
+  accepted: { label: 'Accepted', tone: 'success' },
+  declined: { label: 'Declined' },
+  expired: { label: 'Expired' },
+};
+
+export function getOfferInboxStatus(offer: Offer, userId: string): InboxStatus {
+  if (isOfferUnanswered(offer) && offer.lastActorId !== userId)
+    return { label: 'Your turn', needsAction: true };
+  if (isOfferAwaitingCheckout(offer) && offer.buyerId === userId)
+    return { label: 'Ready to pay', needsAction: true };
+  if (offer.unreadUserId === userId) return { label: 'New activity', needsAction: true };
+  return BADGE_BY_OFFER_STATUS[offer.status];
+}

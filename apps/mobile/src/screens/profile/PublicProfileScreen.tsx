@@ -1,0 +1,62 @@
+import { canUseMarketplace } from '@shelfwyrm/logic';
+import { SIZES } from '@shelfwyrm/tokens';
+import type { ReactNode } from 'react';
+import { usePublicProfile } from '@/api/profiles';
+import { useUser } from '@/auth/SessionContext';
+import { Avatar } from '@/components/Avatar';
+import { DocumentView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Section } from '@/components/Section';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { SellerListings } from '@/features/listings/ListingRow';
+import { useMarketplace } from '@/features/marketplace/MarketplaceProvider';
+import { MemberActions } from '@/features/profile/MemberActions';
+import { describeActivity, RatingSummary } from '@/features/profile/MemberRow';
+import { joinFacts } from '@/lib/joinFacts';
+import type { ScreenProps } from '@/lib/routes';
+import { useFormatters } from '@/platform/useFormatters';
+
+export function PublicProfileScreen({ route }: ScreenProps<'PublicProfile'>): ReactNode {
+  const { userId } = route.params;
+  const viewer = useUser();
+  const isBlocked = useMarketplace().blockedUserIds.includes(userId);
+  const { formatInstant } = useFormatters();
+  return (
+    <Screen title="Collector">
+      <DocumentView
+        query={usePublicProfile(userId)}
+        missingMessage="This collector has left Shelfwyrm."
+      >
+        {(profile) => (
+          <ScrollBody>
+            <Stack align="center" gap="sm">
+              <Avatar name={profile.displayName} size={SIZES.illustration} />
+              <Text role="heading" variant="title" align="center">
+                {profile.displayName}
+              </Text>
+              <RatingSummary {...profile} />
+              <Text variant="small" color="muted" align="center">
+                {joinFacts(
+                  describeActivity(profile),
+                  `Joined ${formatInstant(profile.createdAt, 'month')}`,
+                )}
+              </Text>
+            </Stack>
+            {userId !== viewer.id && <MemberActions profile={profile} />}
+            {canUseMarketplace(viewer) && !isBlocked && (
+              <Section title="Listings">
+                <SellerListings
+                  sellerId={userId}
+                  scope="public"
+                  empty={<Text color="muted">Nothing listed right now.</Text>}
+                />
+              </Section>
+            )}
+          </ScrollBody>
+        )}
+      </DocumentView>
+    </Screen>
+  );
+}
