@@ -1,5 +1,5 @@
 import type { Sharp } from 'sharp';
-import { openImage } from './openImage';
+import { mapDecodeError, openImageHeader } from './openImage';
 
 export const CHANNEL_COUNT = 4;
 const MAX_DECODED_SIDE = 1600;
@@ -29,12 +29,14 @@ async function renderBitmap(image: Sharp): Promise<Bitmap> {
 
 /** Decodes a photo upright, with transparency on white. Rejects as `openImage` does. */
 export async function decodeBitmap(bytes: Buffer): Promise<Bitmap> {
-  const image = await openImage(bytes);
-  return renderBitmap(
-    image
-      .resize(MAX_DECODED_SIDE, MAX_DECODED_SIDE, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .toColourspace('srgb'),
+  const image = await openImageHeader(bytes);
+  return mapDecodeError(
+    renderBitmap(
+      image
+        .resize(MAX_DECODED_SIDE, MAX_DECODED_SIDE, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' })
+        .toColourspace('srgb'),
+    ),
   );
 }
 

@@ -11,7 +11,7 @@ const PHOTO_SIGNATURES = {
 };
 
 /** Maps a failure of a sharp `operation` to `image_invalid`. */
-async function mapDecodeError<Output>(operation: Promise<Output>): Promise<Output> {
+export async function mapDecodeError<Output>(operation: Promise<Output>): Promise<Output> {
   try {
     return await operation;
   } catch (cause) {
@@ -19,11 +19,8 @@ async function mapDecodeError<Output>(operation: Promise<Output>): Promise<Outpu
   }
 }
 
-/**
- * Returns an auto-oriented pipeline for a JPEG, PNG, WebP or AVIF photo.
- * Rejects with `image_too_large` past `LIMITS`, and with `image_invalid` for any other content.
- */
-export async function openImage(bytes: Buffer): Promise<Sharp> {
+/** Like `openImage`, but checks only the header. The caller decodes through `mapDecodeError`. */
+export async function openImageHeader(bytes: Buffer): Promise<Sharp> {
   if (bytes.length > LIMITS.uploadBytes) {
     throw new AppError(
       'image_too_large',
@@ -45,7 +42,16 @@ export async function openImage(bytes: Buffer): Promise<Sharp> {
       `Image too large: width=${width} height=${height} pixelLimit=${LIMITS.uploadPixels}`,
     );
   }
-  // `metadata` reads only the header; a reduced decode detects truncated pixel data.
+  return image;
+}
+
+/**
+ * Returns an auto-oriented pipeline for a JPEG, PNG, WebP or AVIF photo.
+ * Rejects with `image_too_large` past `LIMITS`, and with `image_invalid` for any other content.
+ */
+export async function openImage(bytes: Buffer): Promise<Sharp> {
+  const image = await openImageHeader(bytes);
+  // A reduced decode detects truncated pixel data.
   await mapDecodeError(image.clone().resize(8, 8, { fit: 'fill' }).raw().toBuffer());
   return image;
 }

@@ -1,5 +1,5 @@
 import type { Bitmap, Rectangle } from './bitmap';
-import { detectTextBoxes } from './ocr/detectTextBoxes';
+import { type DetectionView, detectTextBoxes } from './ocr/detectTextBoxes';
 import { loadOcrModels } from './ocr/ocrModels';
 import { calculateInputWidth, recognizeLine, type TextLine } from './ocr/recognizeLine';
 import { isVertical, measureCoverage, reverseBox, type TextBox } from './ocr/textBox';
@@ -8,8 +8,6 @@ export type { TextLine };
 
 /** The fine scale separates small print; the coarse scale keeps display type in one piece. */
 const DETECTION_LONG_SIDES = [640, 320];
-/** Total recognition input width per image. It bounds the latency on a page of small print. */
-const INPUT_WIDTH_BUDGET = 2_600;
 const REREAD_WIDTH_BUDGETS = { upright: 1_000, sideways: 1_600 };
 const REREAD_LONG_SIDE = 448;
 /** Added to the width of each box, in line heights. */
@@ -58,6 +56,17 @@ function prioritizeBoxes(boxes: TextBox[]): TextBox[] {
   return [...distinctBoxes, ...repeatedBoxes];
 }
 
+/** Returns the boxes of each view. sharp resamples the views concurrently, off the main thread. */
+async function detectInViews(
+  bitmap: Bitmap,
+  views: DetectionView[],
+  signal: AbortSignal | undefined,
+): Promise<TextBox[][]> {
+  const models = await loadOcrModels();
+  signal?.throwIfAborted();
+  return Promise.all(views.map((view) => detectTextBoxes(models, bitmap, view)));
+}
+
 /** Reads `boxes` until their input widths add up to `widthBudget`. */
 async function recognizeBoxes(
   bitmap: Bitmap,
@@ -93,16 +102,17 @@ async function recognizeBoxes(
 /**
  * Reads the Latin text in `bitmap` at any rotation, largest first. Lines can overlap: an uncertain
  * area yields one reading per detection scale. `removeOverlappingLines` keeps the best of each.
+ * A finite `widthBudget`, in the unit of `calculateInputWidth`, omits the smallest print.
  */
-export async function readTextLines(bitmap: Bitmap, signal?: AbortSignal): Promise<TextLine[]> {
-  const models = await loadOcrModels();
+export async function readTextLines(
+  bitmap: Bitmap,
+  signal?: AbortSignal,
+  widthBudget = Infinity,
+): Promise<TextLine[]> {
   const source = { left: 0, top: 0, width: bitmap.width, height: bitmap.height };
-  const boxes: TextBox[] = [];
-  for (const longSide of DETECTION_LONG_SIDES) {
-    signal?.throwIfAborted();
-    boxes.push(...(await detectTextBoxes(models, bitmap, { source, longSide })));
-  }
-  return recognizeBoxes(bitmap, boxes, INPUT_WIDTH_BUDGET, signal);
+  const views = DETECTION_LONG_SIDES.map((longSide) => ({ source, longSide }));
+  const boxLists = await detectInViews(bitmap, views, signal);
+  return recognizeBoxes(bitmap, boxLists.flat(), widthBudget, signal);
 }
 
 /** Returns the bounds of `lines` with a margin for undetected text, or all of `bitmap` without lines. */
@@ -133,12 +143,12 @@ export async function rereadTextArea(
   lines: TextLine[],
   signal?: AbortSignal,
 ): Promise<TextLine[]> {
-  signal?.throwIfAborted();
-  const models = await loadOcrModels();
   const view = { source: findTextArea(bitmap, lines), longSide: REREAD_LONG_SIDE };
+  const boxLists = await detectInViews(bitmap, [view, { ...view, isSideways: true }], signal);
   const newLines: TextLine[] = [];
-  for (const isSideways of [false, true]) {
-    const boxes = (await detectTextBoxes(models, bitmap, { ...view, isSideways }))
+  for (const [viewIndex, detectedBoxes] of boxLists.entries()) {
+    const isSideways = viewIndex > 0;
+    const boxes = detectedBoxes
       .filter((box) => isVertical(box) === isSideways && !hasFinalReading(box, lines))
       // The detector cuts off the faint ends of a line, which the recognizer can often still read.
       .map((box) => ({ ...box, width: box.width + REREAD_EXTENSION * box.height }));

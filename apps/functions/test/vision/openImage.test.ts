@@ -48,6 +48,13 @@ describe('openImage', () => {
 });
 
 describe('decodeBitmap', () => {
+  it('rejects truncated pixel data with image_invalid', async () => {
+    const image = await renderLabel([['Lighthouse', 56]]);
+    await expect(decodeBitmap(image.subarray(0, image.length / 2))).rejects.toMatchObject({
+      code: 'image_invalid',
+    });
+  });
+
   it.each([
     ['grayscale', createCanvas(2, 2).toColourspace('b-w').jpeg()],
     ['16-bit', createCanvas(2, 2).toColourspace('rgb16').png()],

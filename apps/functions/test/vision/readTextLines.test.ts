@@ -26,6 +26,13 @@ describe('readTextLines', () => {
     expect(Math.abs(title.box.center.x - 320)).toBeLessThan(15);
   });
 
+  it('reads all lines unless widthBudget limits them to the largest', async () => {
+    const smallRows = Array(8).fill(['Keep away from heat and flame', 24]);
+    const bitmap = await decodeBitmap(await renderLabel([...smallRows, ['EMBER', 100]]));
+    expect(removeOverlappingLines(await readTextLines(bitmap))).toHaveLength(9);
+    expect(await readTextLines(bitmap, undefined, 250)).toMatchObject([{ text: 'EMBER' }]);
+  });
+
   it.each([25, 90, 180, 270])('reads text rotated by %i degrees', async (degrees) => {
     const label = await renderLabel([['Lighthouse', 56]]);
     const lines = await readImage(

@@ -22,6 +22,8 @@ const ISBN_PATTERN = /^97[89]\d{10}$/;
 
 const BARCODE_DIGITS_PATTERN = /\d{5}\D?\d{5}/;
 
+/** Total recognition input width of the first pass. It bounds the latency on small print. */
+const INPUT_WIDTH_BUDGET = 2_600;
 /** With more lines than this, the first pass had no trouble finding text. */
 const MAX_REREAD_LINE_COUNT = 10;
 const MIN_LEGIBLE_TITLE_LENGTH = 8;
@@ -65,7 +67,7 @@ async function identifyByText(
   bitmap: Bitmap,
   signal: AbortSignal,
 ): Promise<{ lines: TextLine[]; hypothesis: Hypothesis | undefined }> {
-  const lines = await readTextLines(bitmap, signal);
+  const lines = await readTextLines(bitmap, signal, INPUT_WIDTH_BUDGET);
   const hypothesis = interpretLines(catalog, lines, bitmap);
   if (!shouldReread(hypothesis, lines)) return { lines, hypothesis };
   lines.push(...(await rereadTextArea(bitmap, lines, signal)));

@@ -20,9 +20,13 @@ function toPlanarImage({ data: pixels, width, height }: Bitmap): PlanarImage {
   const pixelCount = width * height;
   const data = new Float32Array(3 * pixelCount);
   PLANE_STATISTICS.forEach(({ mean, deviation }, planeIndex) => {
+    const normalizedValues = Float32Array.from(
+      { length: 256 },
+      (_, value) => (value / 255 - mean) / deviation,
+    );
     for (let index = 0; index < pixelCount; index++) {
       const value = pixels[index * CHANNEL_COUNT + 2 - planeIndex] ?? 0;
-      data[planeIndex * pixelCount + index] = (value / 255 - mean) / deviation;
+      data[planeIndex * pixelCount + index] = normalizedValues[value] ?? 0;
     }
   });
   return { data, width, height };
@@ -80,8 +84,9 @@ export async function detectTextBoxes(
   const stretch = isSideways ? SIDEWAYS_STRETCH : 1;
   const width = roundToStride((stretch * source.width) / pixelSize);
   const height = roundToStride(source.height / pixelSize);
+  // Without an alpha channel, sharp skips premultiplication.
   const resized = await transformBitmap(bitmap, (image) =>
-    image.extract(source).resize(width, height, { fit: 'fill' }),
+    image.flatten().extract(source).resize(width, height, { fit: 'fill' }),
   );
   const view = isSideways ? await transformBitmap(resized, (image) => image.rotate(90)) : resized;
   const { data: probabilities } = await models.runDetection(toPlanarImage(view));
