@@ -62,6 +62,16 @@ describe('createScanIdentifier', () => {
     expect(confidentFields).toMatchObject({ name: 'Prussian Blue', productCode: '70.965' });
   });
 
+  it('is uncertain when the word after the product code starts another name', async () => {
+    const { result, confidentFields } = await identifyLabel({
+      'URO 70.965 DARK': 36,
+      'MODEL\nCOLOR': 60,
+      vallejo: 36,
+    });
+    expect(result.fields.name).toBe('Prussian Blue');
+    expect(confidentFields).not.toHaveProperty('name');
+  });
+
   it('omits a wrapped name whose product code is not in the catalog', async () => {
     const { result } = await identifyLabel({
       'URO 70.123 DAR': 36,

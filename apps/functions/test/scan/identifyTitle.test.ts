@@ -160,6 +160,11 @@ describe('titles that the catalog lacks', () => {
       },
     ],
     [
+      'a core book that has only the logo of its system',
+      { SHADOWRUN: 80, 'Roleplaying Game': 28 },
+      { category: 'book', name: 'Shadowrun', system: 'Shadowrun' },
+    ],
+    [
       'a novel below a larger author name',
       { 'MARGARET\nHOLLOWAY': 80, 'Winter Signal': 48, 'A Novel': 24 },
       { category: 'book', name: 'Winter Signal' },

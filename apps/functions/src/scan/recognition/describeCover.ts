@@ -18,6 +18,17 @@ const RELIABLE_TITLE_PATTERN = /^[\p{L} '&:-]{6,40}( \d+)?$/u;
 /** The OCR confidence that a title needs, by whether the lexicon confirms its spelling. */
 const RELIABLE_CONFIDENCE = { knownWords: 0.88, unknownWords: 0.95 };
 
+/** A roleplaying game's core book has the system's logo as its only display type. */
+function isCoreBook({ systemMatch, category, faction, titleLines }: CoverLabel): boolean {
+  return (
+    systemMatch?.similarity === 1 &&
+    systemMatch.term.category === 'book' &&
+    category === 'book' &&
+    !faction &&
+    getMaxTextSize(systemMatch.phrase.lines) >= MIN_PROMINENCE_RATIO * getMaxTextSize(titleLines)
+  );
+}
+
 /** Names a product that the catalog lacks. `blocks` are the title candidates, best first. */
 export function describeUnlistedTitle(
   label: CoverLabel,
@@ -33,7 +44,10 @@ export function describeUnlistedTitle(
     ({ lines }) => label.category === 'miniature' || getMaxTextSize(lines) >= minSize,
   );
   if (!block)
-    return createResult({ name: faction?.name ?? systemMatch?.term.name }, CONFIDENCE.uncertain);
+    return createResult(
+      { name: faction?.name ?? systemMatch?.term.name },
+      isCoreBook(label) ? CONFIDENCE.likely : CONFIDENCE.uncertain,
+    );
 
   const unknownCount = countUnknownLetters(block.text, lexicon);
   const isSpellingKnown = unknownCount === 0;

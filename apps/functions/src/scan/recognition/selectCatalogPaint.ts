@@ -1,7 +1,7 @@
 import { createNameKey } from '@shelfwyrm/logic';
 import { CONFIDENCE_THRESHOLD, type ProductFieldName, type ScanResult } from '@shelfwyrm/types';
 import { measureCoverage } from '../../vision/ocr/textBox';
-import { LINE_SEPARATOR, measureAgreement } from './alignText';
+import { alignText, LINE_SEPARATOR, measureAgreement } from './alignText';
 import type { PaintLabel } from './paintLabel';
 import type { PaintCandidate } from './rankPaints';
 import { CONFIDENCE, createResult, mergeResults } from './scanResults';
@@ -17,6 +17,8 @@ const MIN_FRAGMENT_SCORE = 3;
 const AMBIGUITY_MARGIN = 1.5;
 /** Alignment score from which a partly hidden name is still distinctive. */
 const DISTINCTIVE_NAME_SCORE = 7;
+/** A shorter fragment is too often misread. */
+const NAME_START_PATTERN = /^[a-z]{4}/;
 
 function overlapsMatch({ lines }: TextBlock, { nameMatch }: PaintCandidate): boolean {
   return lines.some((line) =>
@@ -71,6 +73,22 @@ function isAcceptable(candidate: PaintCandidate, label: PaintLabel, blocks: Text
   return similarity === 1 || score >= MIN_FRAGMENT_SCORE;
 }
 
+/**
+ * On a label that wraps around its bottle, the name starts after the code. Another word there means
+ * that the code is misread or that the catalog has another name for it.
+ */
+function hasOtherNameStart(name: string, { lines, productCode }: PaintLabel): boolean {
+  if (!productCode) return false;
+  const nameKey = createNameKey(name);
+  const startKeys = lines
+    .map(({ text }) => createNameKey(text.split(productCode)[1] ?? ''))
+    .filter((key) => NAME_START_PATTERN.test(key));
+  return (
+    startKeys.length > 0 &&
+    startKeys.every((key) => alignText(nameKey.slice(0, key.length), key) <= 0)
+  );
+}
+
 /** A name alone is not an identity: many paints share one. */
 function getMaxConfidence({ brandEvidence, hasCode, hasLine }: PaintCandidate): number {
   if (brandEvidence === 'clear') return CONFIDENCE.certain;
@@ -95,6 +113,7 @@ function describeCandidate(
   const { similarity = 0, score = 0 } = best.nameMatch ?? {};
   const isIdentified =
     (best.hasCode || similarity >= CLOSE_SIMILARITY || score >= DISTINCTIVE_NAME_SCORE) &&
+    (similarity >= CLOSE_SIMILARITY || !hasOtherNameStart(fields.name, label)) &&
     (similarity === 1 || !isAmbiguous('name'));
   const evidence = Math.min(1, similarity + (best.hasCode ? 0.7 : 0));
   const [lowest, highest] = isIdentified
