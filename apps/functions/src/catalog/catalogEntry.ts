@@ -1,4 +1,5 @@
-import type { ProductFields } from '@shelfwyrm/types';
+import { createItemContent, type ProductFields, productFieldsSchema } from '@shelfwyrm/types';
+import { normalizeTitle } from './normalizeTitle';
 
 export interface CatalogEntry {
   fields: ProductFields;
@@ -13,26 +14,17 @@ export interface CatalogEntry {
 }
 
 const NO_BARCODES: readonly string[] = [];
+/** Each entry overrides `category` and `name`. */
+const DEFAULT_FIELDS = productFieldsSchema.parse(
+  createItemContent({ category: 'paint', name: 'Unnamed' }),
+);
 
 export function createCatalogEntry(
   fields: Pick<ProductFields, 'category' | 'name'> & Partial<ProductFields>,
   details: Partial<Omit<CatalogEntry, 'fields'>> = {},
 ): CatalogEntry {
   return {
-    fields: {
-      brand: null,
-      line: null,
-      colorName: null,
-      colorHex: null,
-      capacity: null,
-      edition: null,
-      system: null,
-      publisher: null,
-      faction: null,
-      productCode: null,
-      barcode: null,
-      ...fields,
-    },
+    fields: normalizeTitle({ ...DEFAULT_FIELDS, ...fields }),
     barcodes: NO_BARCODES,
     calculatedBarcodes: NO_BARCODES,
     isDiscontinued: false,

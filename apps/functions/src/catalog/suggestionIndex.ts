@@ -7,6 +7,7 @@ import {
   tokenizeText,
 } from '@shelfwyrm/logic';
 import type { CatalogEntry } from './catalogEntry';
+import { spellEdition } from './editions';
 
 const CONTEXT_FIELDS = ['line', 'system', 'faction', 'publisher', 'edition'] as const;
 const MAX_TYPO_COUNT = 1;
@@ -60,6 +61,7 @@ export function createSuggestionIndex(entries: readonly CatalogEntry[]): MatchEn
         : getContextWords(fields.brand)),
     );
     for (const fieldName of CONTEXT_FIELDS) words.push(...getContextWords(fields[fieldName]));
+    if (fields.edition) words.push(...getContextWords(spellEdition(fields.edition)));
     fullIndex.addDocument(words, fields.productCode ? extractCodeWords(fields.productCode) : []);
     return tokenizeText(fields.name).join('');
   });

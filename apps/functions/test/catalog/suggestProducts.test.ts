@@ -20,7 +20,9 @@ const GAMES_CSV = `name,publisher,popularity
 Harbour Kings,Acme,10
 Harbour Merchants,Acme,90000
 Harbour Merchants,Acme Verlag,50
-Château & Crown,,5`;
+Château & Crown,,5
+Sunken Atlas (Second Edition) (English),,5
+Sunken Atlas™ (2nd Edition),,5`;
 
 const catalog = createCatalog([
   ...parseCatalogFile('paints.csv', STARTER_PAINTS_CSV).entries.map((entry) => ({
@@ -38,6 +40,13 @@ async function getProducts(query, { category = 'paint', brand = null } = {}) {
 }
 
 describe('suggestProducts', () => {
+  it.each(['sunken', 'sunken second edition'])(
+    'returns one normalized title for %s',
+    async (query) => {
+      expect(await getProducts(query)).toMatchObject([{ name: 'Sunken Atlas', edition: '2nd' }]);
+    },
+  );
+
   it.each([
     ['bl harb', 'Harbour Blue'],
     ['warhammer base harb', 'Harbour Blue'],

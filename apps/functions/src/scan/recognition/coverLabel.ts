@@ -10,10 +10,11 @@ import {
   type VocabularyTerm,
 } from '@shelfwyrm/logic';
 import type { Category } from '@shelfwyrm/types';
+import { readEdition } from '../../catalog/editions';
 import { measureCoverage } from '../../vision/ocr/textBox';
 import type { TextLine } from '../../vision/readTextLines';
 import { measureAgreement } from './alignText';
-import { readCategory, readEdition, readPieceCount, removeBoilerplate } from './coverPatterns';
+import { readCategory, readPieceCount, removeBoilerplate } from './coverPatterns';
 import { listPhrases, matchPhrase, type Phrase, type PhraseMatch } from './phrases';
 
 const MIN_TERM_SIMILARITY = 0.72;

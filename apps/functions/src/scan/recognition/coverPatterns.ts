@@ -1,5 +1,6 @@
 import { createNameKey, tokenizeText } from '@shelfwyrm/logic';
 import type { Category } from '@shelfwyrm/types';
+import { removeEdition } from '../../catalog/editions';
 
 /** Matched against name keys. The first match wins: a wargame's rulebook also says "miniatures". */
 const CATEGORY_PATTERNS: [Category, RegExp][] = [
@@ -32,12 +33,6 @@ const BOILERPLATE_PATTERNS = [
 const SUBTITLE_PATTERNS = { miniature: /^with.{6}/, other: /^.{0,12}e[do]ition$/ };
 const STAMP_PATTERN = /^(core|basic|rules|rule|book|new|free|expansion|the|volume|\d+)+$/;
 
-const ORDINALS = ['1st', '2nd', '3rd', '4th', '5th', '6th', '7th', '8th', '9th', '10th'];
-const ORDINAL_WORDS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
-const EDITION_PATTERN = new RegExp(
-  `(\\d{1,2}(?:st|nd|rd|th)(?: ?anniversary)?|${ORDINAL_WORDS.join('|')}|revised|special|limited|deluxe|collector'?s) ?edition`,
-  'i',
-);
 const PUZZLE_WORD_PATTERN =
   /(\d[\dO,.]* ?-?)?(jigsaw|puzzles?|pi[eè]ces?|piezas|teile|pezzi|pcs)( ?\d[\dO]+)?/gi;
 const PIECE_COUNT_PATTERNS = [
@@ -59,16 +54,6 @@ export function readCategory(texts: string[]): Category | undefined {
   return CATEGORY_PATTERNS.find(([, pattern]) => keys.some((key) => pattern.test(key)))?.[0];
 }
 
-/** Returns an ordinal as `2nd`, and any other edition as its adjective. */
-export function readEdition(text: string): string | undefined {
-  const edition = EDITION_PATTERN.exec(text)?.[1]?.toLowerCase();
-  return (
-    edition &&
-    (ORDINALS[ORDINAL_WORDS.indexOf(edition)] ??
-      edition.replace(/(?<=^| )[a-z]/g, (letter) => letter.toUpperCase()))
-  );
-}
-
 export function readPieceCount(texts: string[]): string | undefined {
   const text = texts
     .join('\n')
@@ -76,10 +61,6 @@ export function readPieceCount(texts: string[]): string | undefined {
     .replace(/(?<=\d)[,.](?=\d00)/g, '');
   const pieceCount = PIECE_COUNT_PATTERNS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean);
   return pieceCount && `${pieceCount} pieces`;
-}
-
-export function removeEdition(text: string): string {
-  return text.replace(EDITION_PATTERN, '').trim();
 }
 
 /** Returns the part of a line that can belong to a title. */

@@ -104,13 +104,14 @@ function describeCandidate(
   );
   // The titles of a series differ in a few words, so only an exact reading selects one.
   const isIdentified =
-    (best.similarity === 1 || !best.title.includes(':')) &&
+    (best.similarity === 1 || !fields.name.includes(':')) &&
     best.similarity >= (isWellKnown(best) ? CLOSE_SIMILARITY : NEAR_EXACT_SIMILARITY) &&
     (best.score > SHORT_TITLE_SCORE ||
       best.lines.every(({ confidence }) => confidence >= DOUBTFUL_CONFIDENCE)) &&
     rivals.every(
-      ({ title }) =>
-        createNameKey(title).endsWith(createNameKey(best.title)) || best.similarity === 1,
+      ({ entry }) =>
+        createNameKey(entry.fields.name).endsWith(createNameKey(fields.name)) ||
+        best.similarity === 1,
     ) &&
     (best.score >= DISTINCTIVE_TITLE_SCORE ||
       isWellKnown(best) ||
@@ -118,7 +119,7 @@ function describeCandidate(
   const exactConfidence = best.similarity === 1 ? CONFIDENCE.strong : CONFIDENCE.likely;
   const confidence = isIdentified ? exactConfidence : CONFIDENCE.uncertain;
   return mergeResults(
-    createResult({ name: best.title }, confidence),
+    createResult({ name: fields.name }, confidence),
     ...DETAIL_FIELD_NAMES.map((fieldName) => {
       // Editions share a title, and a game database often names a translation's publisher.
       const isAmbiguous =
@@ -167,9 +168,6 @@ export function identifyTitle(
     : describeUnlistedTitle(label, blocks, lexicon);
   return {
     result: describeCover(label, match?.entry.fields.category ?? expectedCategory, identity),
-    candidates: candidates.map(({ entry, title }) => ({
-      ...entry,
-      fields: { ...entry.fields, name: title },
-    })),
+    candidates: candidates.map(({ entry }) => entry),
   };
 }

@@ -1,6 +1,5 @@
 import { createNameKey } from '@shelfwyrm/logic';
 import { type Catalog, createBarcodeKey } from '../../catalog/catalog';
-import { formatTitle } from './formatTitle';
 import { CONFIDENCE, createResult, type Hypothesis, mergeResults } from './scanResults';
 
 /** Identifies a product by the first of `barcodes` that `catalog` holds. */
@@ -18,10 +17,7 @@ export function matchBarcode(catalog: Catalog, barcodes: string[]): Hypothesis |
     const nameCount = new Set(candidates.map(({ fields }) => createNameKey(fields.name))).size;
     const sourceConfidence = isConfirmed ? CONFIDENCE.certain : CONFIDENCE.likely;
     const result = mergeResults(
-      createResult(
-        { ...entry.fields, name: formatTitle(entry) },
-        nameCount === 1 ? sourceConfidence : CONFIDENCE.uncertain,
-      ),
+      createResult(entry.fields, nameCount === 1 ? sourceConfidence : CONFIDENCE.uncertain),
       createResult({ barcode }, CONFIDENCE.certain),
     );
     return { result, candidates };

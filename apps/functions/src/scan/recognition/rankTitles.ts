@@ -1,11 +1,10 @@
 import { createNameKey } from '@shelfwyrm/logic';
 import type { Catalog } from '../../catalog/catalog';
 import type { CatalogEntry } from '../../catalog/catalogEntry';
+import { readEdition, removeEdition } from '../../catalog/editions';
 import { measureCoverage } from '../../vision/ocr/textBox';
 import type { TextLine } from '../../vision/readTextLines';
 import type { CoverLabel } from './coverLabel';
-import { readEdition, removeEdition } from './coverPatterns';
-import { formatTitle } from './formatTitle';
 import {
   estimateTextSize,
   listPhrases,
@@ -29,13 +28,11 @@ const DEFAULT_POPULARITY = 300;
 /** Display lettering sets these words so small that they are often not detected. */
 const MINOR_WORD_PATTERN = /\b(the|of|and|for|to|an?)\b/gi;
 const MIN_MAJOR_WORDS_LENGTH = 7;
-const SEGMENT_SEPARATOR = /: | [-–] /;
+const SEGMENT_SEPARATOR = /: | [-–] |[()]/;
 
 export interface TitleCandidate {
   entry: CatalogEntry;
-
-  title: string;
-  /** The lines that spell `title`. */
+  /** The lines that spell the name of `entry`. */
   lines: TextLine[];
   /** Alignment score of `lines`. */
   score: number;
@@ -81,7 +78,7 @@ function scoreEntry(
   titleSize: number,
 ): TitleCandidate {
   const { fields } = entry;
-  const title = formatTitle(entry);
+  const title = fields.name;
   const lines: TextLine[] = [];
   let [score, expectedLength, weight] = [0, 0, 0];
   for (const segment of listSegments(title)) {
@@ -118,7 +115,7 @@ function scoreEntry(
     WEIGHTS.agreement * [...identityChecks, ...detailChecks].filter(Boolean).length +
     WEIGHTS.conflict * Number(hasConflict) +
     WEIGHTS.popularityDecade * Math.log10(entry.popularity || DEFAULT_POPULARITY);
-  return { entry, title, lines, score, similarity: score / expectedLength, hasConflict, weight };
+  return { entry, lines, score, similarity: score / expectedLength, hasConflict, weight };
 }
 
 /** Scores the catalog's games, books and kits that `label` could show, best first. */
