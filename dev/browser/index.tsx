@@ -11,7 +11,6 @@ import { createHttpMediaStore } from '@/api/httpMediaStore';
 import { App } from '@/App';
 import { createGoogleIdToken } from '../accounts';
 import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../emulators/connectEmulators';
-import { getFunctionsOrigin } from '../emulators/ports';
 import { fetchTransport } from '../fakes/fetchTransport';
 import { injectMediaFaults } from '../fakes/mediaFaults';
 import { createBrowserPlatform } from './createBrowserPlatform';
@@ -27,7 +26,7 @@ connectEmulators(firebase, ports);
 
 const mediaStore = injectMediaFaults(
   createHttpMediaStore({
-    mediaUrl: `${getFunctionsOrigin(ports)}/media`,
+    mediaUrl: `${location.origin}/media`,
     auth,
     transport: fetchTransport,
   }),

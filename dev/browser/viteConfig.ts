@@ -1,7 +1,8 @@
+import { Agent } from 'node:http';
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import type { InlineConfig } from 'vite';
-import { getPorts, HOST } from '../emulators/ports';
+import { getFunctionsOrigin, getPorts, HOST } from '../emulators/ports';
 import { getRuntimeDirectory, ROOT_DIRECTORY } from '../paths';
 import { createMetroPlugins } from './metroPlugins';
 
@@ -28,7 +29,15 @@ export function createViteConfig(
   portOffset: number,
   mode: 'development' | 'production',
 ): InlineConfig {
-  const address = { host: HOST, port: getPorts(portOffset).preview, strictPort: true };
+  const ports = getPorts(portOffset);
+  // The Functions emulator starts a process per concurrent request, so a grid of photos queues here instead.
+  const mediaProxy = { target: getFunctionsOrigin(ports), agent: new Agent({ maxSockets: 2 }) };
+  const server = {
+    host: HOST,
+    port: ports.preview,
+    strictPort: true,
+    proxy: { '/media/': mediaProxy },
+  };
   const runtimeDirectory = getRuntimeDirectory(portOffset);
   const reactNativeGlobals = {
     global: 'globalThis',
@@ -67,7 +76,7 @@ export function createViteConfig(
         input: ['index.html', 'app.html'].map((page) => path.join(import.meta.dirname, page)),
       },
     },
-    server: address,
-    preview: address,
+    server,
+    preview: server,
   };
 }

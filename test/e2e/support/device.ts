@@ -59,7 +59,7 @@ export async function openDevice(browser, contextOptions = {}) {
       if (isOffline) {
         // Chromium treats a page that a route served as public, so it needs this to reach the emulators.
         await context.grantPermissions(['local-network-access'], { origin: PREVIEW_URL });
-        await context.route(`${PREVIEW_URL}/**`, async (route) =>
+        await context.route(`${PREVIEW_URL}/{app.html,assets/*}`, async (route) =>
           route.fulfill({ response: await route.fetch() }),
         );
       }

@@ -1,9 +1,12 @@
 import { listingSchema, type Listing } from '@shelfwyrm/types';
 import {
   useInfiniteQuery,
+  useQueryClient,
+  type QueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { ListState, QueryState } from '@/lib/queryState';
 import { useBackend } from './BackendContext';
 import { fetchListingPage, type ListingPage } from './fetchListingPage';
@@ -12,7 +15,11 @@ import { useLiveDocument, useLiveList } from './useLiveData';
 
 const FEED_STALE_TIME_MS = 30_000;
 
-export const LISTING_FEED_QUERY_KEY = ['listingFeed'];
+const LISTING_FEED_QUERY_KEY = ['listingFeed'];
+
+export function invalidateListingFeed(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: LISTING_FEED_QUERY_KEY });
+}
 
 /** A listing whose price changes between two pages can be in both. */
 function flattenPages({ pages }: InfiniteData<ListingPage>): Listing[] {
@@ -41,7 +48,13 @@ export function useListingFeed(
 }
 
 export function useListing(listingId: string): QueryState<Listing | null> {
-  return useLiveDocument(`listings/${listingId}`, listingSchema);
+  const queryClient = useQueryClient();
+  const state = useLiveDocument(`listings/${listingId}`, listingSchema);
+  const isUnavailable = state.data === null;
+  useEffect(() => {
+    if (isUnavailable) invalidateListingFeed(queryClient);
+  }, [isUnavailable, queryClient]);
+  return state;
 }
 
 export function useSellerListings(sellerId: string, scope: 'all' | 'public'): ListState<Listing> {

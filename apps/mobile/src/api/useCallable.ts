@@ -6,7 +6,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { useBackend } from './BackendContext';
-import { LISTING_FEED_QUERY_KEY } from './listings';
+import { invalidateListingFeed } from './listings';
 
 type CallableOptions<Name extends CallableName> = Pick<
   UseMutationOptions<CallableResponse<Name>, AppError, CallableRequest<Name>>,
@@ -24,6 +24,6 @@ export function useCallable<Name extends CallableName>(
     ...options,
     mutationFn: (request) => callFunction(name, request),
     // The feed is the only server data that no listener keeps current.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: LISTING_FEED_QUERY_KEY }),
+    onSettled: () => invalidateListingFeed(queryClient),
   });
 }
