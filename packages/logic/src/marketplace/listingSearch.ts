@@ -6,8 +6,8 @@ import { tokenizeText } from '../text';
 
 const STEM_LENGTH = 3;
 const MAX_PREFIX_LENGTH = 6;
-/** The number of word pairs that the items of a listing share, which bounds its document size. */
-const WORD_PAIR_BUDGET = 2_400;
+/** Pair terms stop at this number of keys, which bounds the listing's document size. */
+const KEY_BUDGET = 14_000;
 
 type SearchableListing = Pick<Listing, 'title' | 'items'>;
 
@@ -17,7 +17,7 @@ export interface ListingSearch {
 }
 
 function listWords(text: string): string[] {
-  return [...new Set(tokenizeText(text).map((word) => (word === 'gray' ? 'grey' : word)))];
+  return [...new Set(tokenizeText(text).map((word) => word.replace(/^gray/, 'grey')))];
 }
 
 /** Returns each item's category and words. An item is also found by the words of the title. */
@@ -26,20 +26,39 @@ function listSearchUnits({
   items,
 }: SearchableListing): { category: Category; words: string[] }[] {
   return items.map(
-    ({ category, name, brand, line, faction, system, publisher, colorName, productCode }) => ({
+    ({
+      category,
+      name,
+      brand,
+      line,
+      faction,
+      system,
+      publisher,
+      colorName,
+      productCode,
+      edition,
+    }) => ({
       category,
       words: listWords(
-        [name, brand, line, faction, system, title, publisher, colorName, productCode].join(' '),
+        [
+          name,
+          brand,
+          line,
+          faction,
+          system,
+          title,
+          publisher,
+          colorName,
+          productCode,
+          edition,
+        ].join(' '),
       ),
     }),
   );
 }
 
-function createPairTerm(firstWord: string, secondWord: string): string {
-  return [firstWord, secondWord]
-    .map((word) => takeCharacters(word, STEM_LENGTH))
-    .sort()
-    .join('+');
+function createPairTerm(firstStem: string, secondStem: string): string {
+  return [firstStem, secondStem].sort().join('+');
 }
 
 function takeCharacters(word: string, characterCount: number): string {
@@ -50,29 +69,38 @@ function createFilterKey(category: Category | null, term: string): string {
   return `${category ?? ''}|${term}`;
 }
 
-function listTerms(words: readonly string[], maxPairedWordCount: number): string[] {
-  const terms = [''];
-  for (const word of words) {
-    for (let length = STEM_LENGTH; length <= MAX_PREFIX_LENGTH; length += 1)
-      terms.push(takeCharacters(word, length));
-  }
-  const pairedWords = words
-    .filter((word) => word.length >= STEM_LENGTH)
-    .slice(0, maxPairedWordCount);
-  pairedWords.forEach((word, index) => {
-    for (const otherWord of pairedWords.slice(0, index))
-      terms.push(createPairTerm(word, otherWord));
-  });
-  return terms;
+function listPrefixes(word: string): string[] {
+  return Array.from({ length: MAX_PREFIX_LENGTH }, (_, index) => takeCharacters(word, index + 1));
+}
+
+/** Returns the distinct stems of the words that have at least `STEM_LENGTH` characters. */
+function listStems(words: readonly string[]): string[] {
+  const longWords = words.filter((word) => [...word].length >= STEM_LENGTH);
+  return [...new Set(longWords.map((word) => takeCharacters(word, STEM_LENGTH)))];
 }
 
 export function createFilterKeys(listing: SearchableListing): string[] {
-  const maxPairedWordCount = Math.ceil(Math.sqrt((2 * WORD_PAIR_BUDGET) / listing.items.length));
-  const titleTerms = listTerms(listWords(listing.title), 2 * maxPairedWordCount);
   const keys = new Set<string>();
-  for (const { category, words } of listSearchUnits(listing)) {
-    for (const term of [...titleTerms, ...listTerms(words, maxPairedWordCount)]) {
-      keys.add(createFilterKey(null, term)).add(createFilterKey(category, term));
+  function addTerm(category: Category, term: string): void {
+    keys.add(createFilterKey(null, term)).add(createFilterKey(category, term));
+  }
+
+  const units = listSearchUnits(listing);
+  for (const { category, words } of units) {
+    for (const term of ['', ...words.flatMap(listPrefixes)]) addTerm(category, term);
+  }
+
+  // Pairs are added by stem index across all items, so the budget drops only the last fields' pairs.
+  const stemmedUnits = units.map(({ category, words }) => ({ category, stems: listStems(words) }));
+  const maxStemCount = Math.max(...stemmedUnits.map(({ stems }) => stems.length));
+  for (let index = 1; index < maxStemCount; index += 1) {
+    for (const { category, stems } of stemmedUnits) {
+      const stem = stems[index];
+      if (stem === undefined) continue;
+      for (const otherStem of stems.slice(0, index)) {
+        if (keys.size >= KEY_BUDGET) return [...keys];
+        addTerm(category, createPairTerm(stem, otherStem));
+      }
     }
   }
   return [...keys];
@@ -80,13 +108,12 @@ export function createFilterKeys(listing: SearchableListing): string[] {
 
 /** Returns the most selective stored key for `search`. `matchesListingSearch` checks the remainder. */
 export function selectFilterKey({ category, keywords }: ListingSearch): string {
-  const [longestWord = '', secondWord = ''] = listWords(keywords).sort(
-    (left, right) => right.length - left.length,
-  );
+  const words = listWords(keywords).sort((left, right) => right.length - left.length);
+  const [firstStem, secondStem] = listStems(words);
   const term =
-    secondWord.length >= STEM_LENGTH
-      ? createPairTerm(longestWord, secondWord)
-      : takeCharacters(longestWord, MAX_PREFIX_LENGTH);
+    firstStem && secondStem
+      ? createPairTerm(firstStem, secondStem)
+      : takeCharacters(words[0] ?? '', MAX_PREFIX_LENGTH);
   return createFilterKey(category, term);
 }
 
