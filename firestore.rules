@@ -256,10 +256,12 @@ service cloud.firestore {
         && !hasBlocked(offer.sellerId, offer.buyerId);
     }
 
+    // The server overwrites the ids of status messages, which would erase a text stored under one.
     function isTextMessage(message, messageId) {
       return hasExactKeys(message, ['id', 'kind', 'senderId', 'text', 'sentAt'])
         && message.id == messageId
         && isId(messageId)
+        && !messageId.matches('(accepted|declined|expired)_.*')
         && message.kind == 'text'
         && isRequiredText(message.text, 2000)
         && message.sentAt == request.time;

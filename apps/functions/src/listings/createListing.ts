@@ -9,22 +9,8 @@ import type { CallableHandler } from '../runtime/context';
 import { findDocument } from '../runtime/documents';
 import { enforceRateLimit } from '../account/rateLimit';
 import { runUnitOfWork } from '../runtime/unitOfWork';
+import { assertBundleSize } from './assertBundleSize';
 import { getListings, type ListingDocument } from './listings';
-
-/** Firestore allows 1 MiB per document, and a trade offer holds the items of both sides. */
-const MAX_DOCUMENT_BYTES = 450_000;
-/** Firestore allows 40,000 index entries per document, and each filter key is in two indexes. */
-const MAX_FILTER_KEY_COUNT = 15_000;
-
-function assertListingSize(listing: ListingDocument): void {
-  const byteCount = Buffer.byteLength(JSON.stringify(listing));
-  if (byteCount > MAX_DOCUMENT_BYTES || listing.filterKeys.length > MAX_FILTER_KEY_COUNT) {
-    throw new AppError(
-      'listing_too_large',
-      `Listing is too large: byteCount=${byteCount} filterKeyCount=${listing.filterKeys.length}`,
-    );
-  }
-}
 
 function createResponse(
   { id, status, flagReasons, sellerId }: Listing,
@@ -41,12 +27,22 @@ export const createListing: CallableHandler<'createListing'> = async (
 ) => {
   const sellerId = context.caller.userId;
   const reference = getListings(context.firestore).doc(id);
-  const existingListing = await findDocument(reference);
+  // One snapshot, so that a repeated request cannot see the items locked but the listing missing.
+  const { existingListing, items } = await context.firestore.runTransaction(
+    async (transaction) => {
+      const existingListing = await findDocument(reference, transaction);
+      if (existingListing) return { existingListing, items: [] };
+      const reader = { firestore: context.firestore, transaction };
+      const seller = await readTrader(reader, sellerId);
+      if (fields.priceCents !== null) assertPayoutAccount(seller);
+      return { items: await snapshotAvailableItems(reader, sellerId, fields.items) };
+    },
+    { readOnly: true },
+  );
   if (existingListing) return createResponse(existingListing, sellerId);
 
-  const seller = await readTrader(context, sellerId);
-  if (fields.priceCents !== null) assertPayoutAccount(seller);
-  const items = await snapshotAvailableItems(context, sellerId, fields.items);
+  const filterKeys = createFilterKeys({ title: fields.title, items });
+  assertBundleSize(items, filterKeys);
   await enforceRateLimit(context, 'listingOrOffer');
   const photoKeys = [...new Set(fields.photoKeys)];
   const findings = await moderateListing(context, { ...fields, items, photoKeys });
@@ -73,12 +69,11 @@ export const createListing: CallableHandler<'createListing'> = async (
       status: findings.length > 0 ? 'pending_review' : 'active',
       isHidden: false,
       flagReasons: [...new Set(findings.map((finding) => finding.reason))],
-      filterKeys: createFilterKeys({ title: fields.title, items }),
+      filterKeys,
       buyerId: null,
       orderId: null,
       createdAt: context.now,
     };
-    assertListingSize(listing);
     work.queueWrite((transaction) => transaction.create(reference, listing));
     if (findings.length > 0) createAutomatedReport(work, listing, findings);
     return createResponse(listing, sellerId);

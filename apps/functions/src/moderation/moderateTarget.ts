@@ -5,7 +5,7 @@ import { lockUnchangedItems } from '../inventory/itemLocks';
 import { readListing, removeListing, updateListing } from '../listings/listings';
 import { closeOffer, expireUnansweredOffers, readOfferAsParty } from '../offers/offers';
 import type { CallableHandler, ServerContext } from '../runtime/context';
-import { findDocument, readDocument } from '../runtime/documents';
+import { findDocument, queryDocuments, readDocument } from '../runtime/documents';
 import { runUnitOfWork, type UnitOfWork } from '../runtime/unitOfWork';
 import { applySuspension } from './applySuspension';
 import { refreshListingVisibility } from './refreshListingVisibility';
@@ -16,6 +16,20 @@ async function setSuspended(work: UnitOfWork, userId: string, suspended: boolean
   const reference = getUsers(work.firestore).doc(userId);
   await readDocument(reference, work.transaction);
   work.queueWrite((transaction) => transaction.update(reference, { suspended }));
+}
+
+/** The user stays suspended while another suspension of theirs has not been undone. */
+async function revertSuspension(work: UnitOfWork, action: ModerationAction): Promise<void> {
+  const query = getModerationActions(work.firestore)
+    .where('targetUserId', '==', action.targetUserId)
+    .where('decision', '==', 'suspend')
+    .where('undo', '==', null);
+  const suspensions = await queryDocuments(query, work.transaction);
+  await setSuspended(
+    work,
+    action.targetUserId,
+    suspensions.some(({ id }) => id !== action.id),
+  );
 }
 
 async function takeDownListing(work: UnitOfWork, listing: Listing): Promise<void> {
@@ -111,7 +125,7 @@ export const undoModeration: CallableHandler<'undoModeration'> = async (
     assertImpartial(context, [action.targetUserId]);
     if (action.undo) return action;
 
-    if (action.decision === 'suspend') await setSuspended(work, action.targetUserId, false);
+    if (action.decision === 'suspend') await revertSuspension(work, action);
     else if (action.targetType === 'listing') await revertListingDecision(work, action);
     for (const reportId of action.resolvedReportIds) {
       const report = await findDocument(getReports(work.firestore).doc(reportId), work.transaction);

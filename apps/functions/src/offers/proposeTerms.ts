@@ -8,6 +8,7 @@ import {
 } from '@shelfwyrm/types';
 import { readParties } from '../account/marketplaceAccess';
 import { snapshotAvailableItems } from '../inventory/itemLocks';
+import { assertBundleSize } from '../listings/assertBundleSize';
 import {
   assertListingAvailable,
   createExchange,
@@ -43,6 +44,7 @@ async function createBuyerTerms(
 ): Promise<ProposedTerms> {
   if (proposal.kind === 'buy') return createPriceTerms(listing, proposal.amountCents);
   const snapshots = await snapshotAvailableItems(work, buyerId, proposal.items);
+  assertBundleSize(snapshots);
   const photosPerItem = Math.max(1, Math.floor(LIMITS.photoCount / snapshots.length));
   // An item's `photoKeys` are client-written, so only the buyer's own are copied.
   const sourceKeys = snapshots
