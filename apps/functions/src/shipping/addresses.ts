@@ -1,15 +1,11 @@
 import { AppError, type ShippingAddress } from '@shelfwyrm/types';
 import type { CallableHandler } from '../runtime/context';
+import { findUsZipCode } from './zipCodes';
 
-export async function assertValidUsAddress({
-  country,
-  state,
-  zip,
-}: ShippingAddress): Promise<void> {
-  const { default: zipcodes } = await import('zipcodes');
-  if (country !== 'US' || zipcodes.lookup(zip.slice(0, 5))?.state !== state) {
-    throw new AppError('address_invalid', 'The ZIP code is not in the given US state');
-  }
+export function assertValidUsAddress({ country, state, zip }: ShippingAddress): Promise<void> {
+  return country === 'US' && findUsZipCode(zip)?.state === state
+    ? Promise.resolve()
+    : Promise.reject(new AppError('address_invalid', 'The ZIP code is not in the given US state'));
 }
 
 export const validateAddress: CallableHandler<'validateAddress'> = async (_context, address) => {

@@ -8,7 +8,7 @@ const SEPARATOR_THICKNESS = 3;
 
 /** Returns the widths, in modules, of the alternating bars and spaces of the GS1-128 symbol. */
 async function encodeBarcode(destinationZip: string, trackingNumber: string): Promise<number[]> {
-  const { default: bwipJs } = await import('bwip-js');
+  const { default: bwipJs } = await import('bwip-js/node');
   const text = `(420)${getFiveDigitZip(destinationZip)}(${trackingNumber.slice(0, 2)})${trackingNumber.slice(2)}`;
   const [symbol] = bwipJs.raw('gs1-128', text, {});
   if (!symbol || !('sbs' in symbol)) throw new Error(`Expected a linear symbol: text=${text}`);

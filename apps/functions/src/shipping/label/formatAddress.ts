@@ -2,6 +2,8 @@ import type { ShippingAddress } from '@shelfwyrm/types';
 
 /** Twice the length of an address field, so only a transliteration can exceed it. */
 const MAX_FIELD_LENGTH = 120;
+/** A unit without a designator such as APT, for example `4B`. */
+const BARE_UNIT_PATTERN = /^([a-z]|[a-z]?-?\d+-?[a-z]?)$/i;
 
 /** The standard PDF fonts cover Latin-1, so other characters are transliterated. */
 async function formatField(text: string): Promise<string> {
@@ -27,6 +29,7 @@ export async function formatAddress({
   state,
   zip,
 }: ShippingAddress): Promise<string> {
-  const lines = await Promise.all([fullName, unit, street].map(formatField));
+  const unitLine = BARE_UNIT_PATTERN.test(unit) ? `# ${unit}` : unit;
+  const lines = await Promise.all([fullName, unitLine, street].map(formatField));
   return [...lines.filter(Boolean), `${await formatField(city)} ${state} ${zip}`].join('\n');
 }
