@@ -108,12 +108,14 @@ export function createFilterKeys(listing: SearchableListing): string[] {
 
 /** Returns the most selective stored key for `search`. `matchesListingSearch` checks the remainder. */
 export function selectFilterKey({ category, keywords }: ListingSearch): string {
-  const words = listWords(keywords).sort((left, right) => right.length - left.length);
-  const [firstStem, secondStem] = listStems(words);
+  const words = listWords(keywords);
+  const wordsByLength = [...words].sort((left, right) => right.length - left.length);
+  // A search usually narrows from brand to product, so its last word is more selective than its length suggests.
+  const [firstStem, secondStem] = listStems([...words.slice(-1), ...wordsByLength]);
   const term =
     firstStem && secondStem
       ? createPairTerm(firstStem, secondStem)
-      : takeCharacters(words[0] ?? '', MAX_PREFIX_LENGTH);
+      : takeCharacters(wordsByLength[0] ?? '', MAX_PREFIX_LENGTH);
   return createFilterKey(category, term);
 }
 
