@@ -23,7 +23,11 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'emulator', include: ['test/{rules,integration}/**/*.test.ts'] },
+        test: {
+          name: 'emulator',
+          include: ['test/{rules,integration}/**/*.test.ts'],
+          setupFiles: ['test/support/checkServerQueries.ts'],
+        },
       },
     ],
   },

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { signOut } from 'firebase/auth';
 import { doc, getDocFromServer } from 'firebase/firestore';
 import { afterAll, beforeAll, expect, it } from 'vitest';

@@ -1,0 +1,68 @@
+import { Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import { afterAll, afterEach, expect } from 'vitest';
+import { findMissingIndex, type QueryShape } from './firestoreIndexes';
+
+// Vitest setup file. It fails a test during which the functions' source, running in the test's
+// process, issues a query that has no index in firestore.indexes.json.
+
+const SOURCE_PATH_PATTERN = /apps[\\/]functions[\\/]src/;
+const SHAPE_PRESERVING_METHODS = [
+  'select',
+  'limit',
+  'offset',
+  'startAt',
+  'startAfter',
+  'endAt',
+  'endBefore',
+  'withConverter',
+];
+
+const shapeByQuery = new WeakMap<object, QueryShape>();
+const missingIndexes = new Set<string>();
+
+function observeMethod(prototype, methodName, observeCall) {
+  const method = prototype[methodName];
+  prototype[methodName] = function (...parameters) {
+    const result = method.apply(this, parameters);
+    observeCall(this, parameters, result);
+    return result;
+  };
+}
+
+function recordConstraint(query, [field, operator = 'asc'], result) {
+  if (!SOURCE_PATH_PATTERN.test(new Error().stack)) return;
+  const shape = shapeByQuery.get(query) ?? {
+    collectionGroup: query.id,
+    queryScope: 'COLLECTION',
+    constraints: [],
+  };
+  const constraints = [...shape.constraints, { fieldPath: String(field), operator }];
+  shapeByQuery.set(result, { ...shape, constraints });
+}
+
+function copyShape(query, _parameters, result) {
+  if (shapeByQuery.has(query)) shapeByQuery.set(result, shapeByQuery.get(query));
+}
+
+function checkQuery(query) {
+  const missingIndex = shapeByQuery.has(query) && findMissingIndex(shapeByQuery.get(query));
+  if (missingIndex) missingIndexes.add(missingIndex);
+}
+
+function assertNoMissingIndex() {
+  const indexes = [...missingIndexes];
+  missingIndexes.clear();
+  expect(indexes, 'Indexes missing from firestore.indexes.json').toEqual([]);
+}
+
+observeMethod(Firestore.prototype, 'collectionGroup', (_firestore, [collectionGroup], result) =>
+  shapeByQuery.set(result, { collectionGroup, queryScope: 'COLLECTION_GROUP', constraints: [] }),
+);
+for (const name of ['where', 'orderBy']) observeMethod(Query.prototype, name, recordConstraint);
+for (const name of SHAPE_PRESERVING_METHODS) observeMethod(Query.prototype, name, copyShape);
+for (const name of ['get', 'stream', 'onSnapshot', 'count'])
+  observeMethod(Query.prototype, name, checkQuery);
+observeMethod(Transaction.prototype, 'get', (_transaction, [query]) => checkQuery(query));
+
+afterEach(assertNoMissingIndex);
+afterAll(assertNoMissingIndex);
