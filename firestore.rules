@@ -286,6 +286,10 @@ service cloud.firestore {
         && canSendMessage(getOffer(offerId));
     }
 
+    match /orders/{orderId} {
+      allow read: if isStaff() || isParty(resource.data);
+    }
+
     match /reports/{reportId} {
       allow read: if isStaff();
     }

@@ -10,6 +10,7 @@ import { photoPicker } from './adapters/pickers';
 import { createFakeBilling } from '../fakes/fakeBilling';
 import { showChoiceDialog } from './adapters/showChoiceDialog';
 import { createFakePaymentCollector } from '../fakes/fakePaymentCollector';
+import { shareFile } from './adapters/shareFile';
 
 export function createBrowserPlatform(): Platform {
   const storage = createAsyncStorage('shelfwyrm');
@@ -23,6 +24,7 @@ export function createBrowserPlatform(): Platform {
     photoPicker,
     imageResizer,
     files,
+    shareFile,
     locale: {
       languageTag: navigator.language,
       countryCode: getCountry(),

@@ -5,6 +5,9 @@ import { startEmulators } from '../emulators/startEmulators';
 import { DEV_DATA_DIRECTORY } from '../paths';
 import { seedEmulators } from '../seed/seedEmulators';
 import { runCommand, waitForInterrupt } from './runCommand';
+import { sendDevCommand } from '../control/devCommands';
+
+const DEADLINE_INTERVAL_MS = 20_000;
 
 await runCommand(async (registerCleanup) => {
   const portOffset = readPortOffset(DEV_PORT_OFFSET);
@@ -15,6 +18,12 @@ await runCommand(async (registerCleanup) => {
   );
   await seedEmulators(ports);
   await serveLivePreview(portOffset, registerCleanup);
+  // The emulator does not run scheduled functions.
+  setInterval(
+    () =>
+      void sendDevCommand(ports, { type: 'advanceClock', durationMs: 0 }).catch(() => undefined),
+    DEADLINE_INTERVAL_MS,
+  );
   console.log(
     `Shelfwyrm is running at ${getPreviewUrl(ports)}. Ctrl-C stops it and keeps its data.`,
   );

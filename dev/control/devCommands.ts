@@ -1,13 +1,30 @@
+import type { PaymentFault } from '../../test/fakes/fakePaymentGateway';
 import { getFunctionsOrigin, type Ports } from '../emulators/ports';
 
-/** Faults that the dev functions inject into one user's calls. */
+/** Faults that the dev functions inject into one user's scans, and into the orders that they buy. */
 export interface ServerFaults {
   scan: 'none' | 'timeout' | 'failure';
+  payment: PaymentFault;
 }
 
-export const NO_SERVER_FAULTS: ServerFaults = { scan: 'none' };
+export const NO_SERVER_FAULTS: ServerFaults = { scan: 'none', payment: 'none' };
 
-export type DevCommand = { type: 'setFaults'; userId: string; faults: Partial<ServerFaults> };
+export const CARRIER_CODE_BY_TEXT = {
+  Accepted: '03',
+  'Processed at a facility': '10',
+  'Out for delivery': 'OF',
+  Delivered: '01',
+  'Returned to sender': '09',
+  Lost: 'LOST',
+};
+export type CarrierEventText = keyof typeof CARRIER_CODE_BY_TEXT;
+
+export type DevCommand =
+  | { type: 'setFaults'; userIds: string[]; faults: Partial<ServerFaults> }
+  /** Also processes the deadlines that are then due. */
+  | { type: 'advanceClock'; durationMs: number }
+  /** Posts the event for each of the user's parcels that is on its way. */
+  | { type: 'postCarrierEvent'; userId: string; text: CarrierEventText };
 
 /** Sends `command` to the `devControl` function, which only the dev entry point exports. */
 export async function sendDevCommand(ports: Ports, command: DevCommand): Promise<void> {

@@ -54,7 +54,11 @@ export async function startEmulators(
   }
   const emulators = execa('firebase', cliArguments, {
     cwd: runtimeDirectory,
-    env: { ...(await writeEmulatorConfig(runtimeDirectory, ports)), TMPDIR: temporaryDirectory },
+    env: {
+      ...(await writeEmulatorConfig(runtimeDirectory, ports)),
+      TMPDIR: temporaryDirectory,
+      SHELFWYRM_PORT_OFFSET: String(portOffset),
+    },
     // In its own process group the CLI receives exactly one SIGINT; a second would abort its export.
     detached: true,
     stdin: 'ignore',

@@ -1,9 +1,12 @@
 import { createBaseDependencies } from '@shelfwyrm/functions/createBaseDependencies';
 import type { ServerDependencies } from '@shelfwyrm/functions/dependencies';
 import type { App } from 'firebase-admin/app';
-import { createAdjustableClock } from './devSettings';
+import { createAdjustableClock, readFaults } from './devSettings';
 import { injectScanFaults } from './scanFaults';
 import { fakeReceiptVerifier } from '../fakes/fakeReceiptVerifier';
+import { readOrder } from '@shelfwyrm/functions/orders/orders';
+import { createFakePaymentGateway } from '../../test/fakes/fakePaymentGateway';
+import { DEV_CARRIER_WEBHOOK_SECRET } from '../fakes/fakeCarrier';
 
 const SCAN_TIMEOUT_MS = 12_000;
 
@@ -15,6 +18,13 @@ export function createDevDependencies(app: App, catalogDirectory: string): Serve
     clock: createAdjustableClock(firestore),
     scanIdentifier: injectScanFaults(baseDependencies.scanIdentifier, firestore),
     receiptVerifier: fakeReceiptVerifier,
+    paymentGateway: createFakePaymentGateway(firestore, async (orderId) => {
+      const { buyerId } = await readOrder({ firestore }, orderId);
+      return (await readFaults(firestore, buyerId)).payment;
+    }),
+    getPostagePermit: () => ({ permitNumber: '0000', mailerId: '999999999', isSample: true }),
+    getCarrierWebhookSecret: () => DEV_CARRIER_WEBHOOK_SECRET,
+    getSubjectHashKey: () => 'emulator-only-hash-key',
     scanTimeoutMs: SCAN_TIMEOUT_MS,
   };
 }

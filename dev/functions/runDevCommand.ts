@@ -1,10 +1,48 @@
 import type { ServerDependencies } from '@shelfwyrm/functions/dependencies';
-import type { DevCommand } from '../control/devCommands';
-import { writeFaults } from './devSettings';
+import { getOrders } from '@shelfwyrm/functions/orders/orders';
+import { processDeadlines } from '@shelfwyrm/functions/processDeadlines';
+import { createServerContext } from '@shelfwyrm/functions/runtime/createContext';
+import { queryDocuments } from '@shelfwyrm/functions/runtime/documents';
+import { AppError } from '@shelfwyrm/types';
+import type { CarrierEventText, DevCommand } from '../control/devCommands';
+import { DEV_PORT_OFFSET, readPortOffset } from '../emulators/portOffset';
+import { getPorts } from '../emulators/ports';
+import { postCarrierEvent } from '../fakes/fakeCarrier';
+import { advanceClock, writeFaults } from './devSettings';
+
+async function postEventForParcels(
+  { firestore, clock }: ServerDependencies,
+  userId: string,
+  text: CarrierEventText,
+): Promise<void> {
+  const orders = await queryDocuments(
+    getOrders(firestore).where('partyIds', 'array-contains', userId),
+  );
+  const trackingNumbers = orders
+    .filter(({ status }) => status === 'label_bought' || status === 'in_transit')
+    .flatMap((order) => order.trackingNumber ?? []);
+  if (trackingNumbers.length === 0)
+    throw new AppError('not_found', `No parcel is on its way: userId=${userId}`);
+  const ports = getPorts(readPortOffset(DEV_PORT_OFFSET));
+  for (const trackingNumber of trackingNumbers)
+    await postCarrierEvent(ports, { trackingNumber, text, at: await clock.getTime() });
+}
 
 export async function runDevCommand(
   dependencies: ServerDependencies,
   command: DevCommand,
 ): Promise<void> {
-  await writeFaults(dependencies.firestore, command.userId, command.faults);
+  const { firestore } = dependencies;
+  switch (command.type) {
+    case 'setFaults':
+      await Promise.all(
+        command.userIds.map((userId) => writeFaults(firestore, userId, command.faults)),
+      );
+      return;
+    case 'advanceClock':
+      await advanceClock(firestore, command.durationMs);
+      return processDeadlines(await createServerContext(dependencies));
+    case 'postCarrierEvent':
+      return postEventForParcels(dependencies, command.userId, command.text);
+  }
 }

@@ -169,6 +169,8 @@ export const THIRD_PARTY_COLLECTION: SeedCollection = {
       photoHue: 300,
     }),
     createSeedItem('accessory', 'Gemstone dice', 4500, { photoHue: 165, condition: 'new_open' }),
+    createSeedItem('board_game', 'Ark Nova', 6500, { publisher: 'Capstone Games', photoHue: 100 }),
+    createSeedItem('book', 'Blades in the Dark', 3000, { publisher: 'Evil Hat', photoHue: 240 }),
     createSeedItem('tool', 'Airbrush', 9000, { brand: 'Iwata' }),
   ],
 };

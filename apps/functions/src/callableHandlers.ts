@@ -11,6 +11,18 @@ import { acceptOffer, declineOffer } from './offers/answerOffer';
 import { markOfferRead } from './offers/unreadState';
 import { createReport } from './moderation/createReport';
 import { moderateTarget, undoModeration } from './moderation/moderateTarget';
+import { checkout, getCheckoutQuote, payOrder } from './orders/checkout';
+import {
+  cancelOrder,
+  confirmReceipt,
+  disputeOrder,
+  getDeliveryAddress,
+  getRates,
+} from './orders/partyActions';
+import { buyLabel } from './orders/buyLabel';
+import { resolveDispute, resolvePayment } from './orders/staffActions';
+import { rateOrder } from './ratings/rateOrder';
+import { deleteAccount } from './deletion/deleteAccount';
 import type { CallableHandlers } from './runtime/context';
 import { identifyScan } from './scan/identifyScan';
 
@@ -33,4 +45,17 @@ export const callableHandlers: CallableHandlers = {
   createReport,
   moderateTarget,
   undoModeration,
+  checkout,
+  getCheckoutQuote,
+  payOrder,
+  cancelOrder,
+  confirmReceipt,
+  disputeOrder,
+  getDeliveryAddress,
+  getRates,
+  buyLabel,
+  resolveDispute,
+  resolvePayment,
+  rateOrder,
+  deleteAccount,
 };

@@ -11,10 +11,12 @@ import { markOfferUnread } from './offers/unreadState';
 import { processDeadlines } from './processDeadlines';
 import { createServerContext } from './runtime/createContext';
 import { defineCallables } from './runtime/defineCallables';
-import { defineAuthenticatedEndpoint } from './runtime/defineEndpoint';
+import { defineAuthenticatedEndpoint, defineEndpoint } from './runtime/defineEndpoint';
+import { receiveCarrierEvent } from './orders/receiveCarrierEvent';
 
 const INFERENCE_OPTIONS = { memory: '2GiB', cpu: 2, concurrency: 2 } satisfies HttpsOptions;
 const CATALOG_OPTIONS = { memory: '1GiB' } satisfies HttpsOptions;
+const LONG_RUNNING_OPTIONS = { memory: '512MiB', timeoutSeconds: 540 } satisfies HttpsOptions;
 const MEDIA_OPTIONS = { memory: '1GiB', concurrency: 20 } satisfies HttpsOptions;
 
 /** Returns every Cloud Function, by its deployed name. */
@@ -24,12 +26,19 @@ export function createFunctions(dependencies: ServerDependencies): Record<string
       identifyScan: INFERENCE_OPTIONS,
       createListing: INFERENCE_OPTIONS,
       suggestProducts: CATALOG_OPTIONS,
+      deleteAccount: LONG_RUNNING_OPTIONS,
     }),
 
     media: defineAuthenticatedEndpoint(dependencies, MEDIA_OPTIONS, handleMediaRequest),
 
-    processDeadlines: onSchedule({ schedule: 'every 1 minutes', timeoutSeconds: 540 }, async () =>
-      processDeadlines(await createServerContext(dependencies)),
+    carrierEvents: defineEndpoint({}, async (request, response) => {
+      await receiveCarrierEvent(await createServerContext(dependencies), request);
+      response.sendStatus(204);
+    }),
+
+    processDeadlines: onSchedule(
+      { schedule: 'every 1 minutes', ...LONG_RUNNING_OPTIONS },
+      async () => processDeadlines(await createServerContext(dependencies)),
     ),
 
     onUserUpdated: onDocumentUpdated(

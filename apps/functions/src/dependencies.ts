@@ -39,9 +39,40 @@ export interface ReceiptVerifier {
   verifyReceipt: (receipt: string) => Promise<VerifiedPurchase | null>;
 }
 
+export interface PaymentInstruction {
+  /** A repeated key returns the first result and moves no money. */
+  idempotencyKey: string;
+  amountCents: number;
+}
+
+export type PaymentResult = { status: 'succeeded'; reference: string } | { status: 'declined' };
+
+/** Moves US dollars. A rejection means that the outcome is unknown, and the call is repeated. */
+export interface PaymentGateway {
+  authorize: (instruction: PaymentInstruction & { paymentToken: string }) => Promise<PaymentResult>;
+  capture: (
+    instruction: PaymentInstruction & { authorizationRef: string },
+  ) => Promise<PaymentResult>;
+  refund: (instruction: PaymentInstruction & { paymentRef: string }) => Promise<PaymentResult>;
+  payout: (instruction: PaymentInstruction & { payoutAccountId: string }) => Promise<PaymentResult>;
+}
+
+export interface PostagePermit {
+  permitNumber: string;
+  /** Nine digits. */
+  mailerId: string;
+  /** Marks each label as not valid for mailing. */
+  isSample: boolean;
+}
+
 /** The adapters and settings that an operator supplies. `null` disables the feature that needs it. */
 export interface OperatorDependencies {
   receiptVerifier: ReceiptVerifier | null;
+  paymentGateway: PaymentGateway | null;
+  // Parameters and secrets have values only during an invocation, so these are getters.
+  getPostagePermit: () => PostagePermit | null;
+  getCarrierWebhookSecret: () => string | null;
+  getSubjectHashKey: () => string;
 }
 
 /** Everything that an entry point supplies to `createFunctions`. */

@@ -5,6 +5,12 @@ import { expireOffer } from './offers/expireOffer';
 import { getOffers } from './offers/offers';
 import type { ServerContext } from './runtime/context';
 import { queryIds } from './runtime/documents';
+import { getAccountDeletions } from './deletion/deletionRecords';
+import { eraseAccount } from './deletion/eraseAccount';
+import { getOrders } from './orders/orders';
+import { applyOrderDeadline } from './orders/runOrderEvent';
+import { executePayment } from './payments/executePayment';
+import { getPaymentOperations } from './payments/paymentOperations';
 
 /** Applies everything that is due at `context.now`. A document that fails is logged and retried on the next run. */
 export async function processDeadlines(context: ServerContext): Promise<void> {
@@ -23,5 +29,8 @@ export async function processDeadlines(context: ServerContext): Promise<void> {
   }
 
   await processDue(getOffers(firestore), 'deadlineAt', expireOffer);
+  await processDue(getPaymentOperations(firestore), 'retryAt', executePayment);
+  await processDue(getOrders(firestore), 'deadlineAt', applyOrderDeadline);
+  await processDue(getAccountDeletions(firestore), 'retryAt', eraseAccount);
   await purgeReleasedMedia(context);
 }

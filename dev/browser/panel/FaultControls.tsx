@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { TEST_ACCOUNTS } from '../../accounts';
 import { SAMPLE_PHOTOS, type SamplePhotoName } from '../../artwork/samplePhotos';
 import { sendDevCommand, type ServerFaults } from '../../control/devCommands';
 import { ports } from '../previewPorts';
@@ -25,8 +26,8 @@ export function FaultControls(): ReactNode {
   const { userId, camera, connection, uploadFault } = usePreviewSettings();
   const faults = usePreviewSettings(useShallow((settings) => settings.serverFaults));
   useEffect(() => {
-    if (userId)
-      reportTask('Apply faults', sendDevCommand(ports, { type: 'setFaults', userId, faults }));
+    const userIds = [...TEST_ACCOUNTS.map((account) => account.id), ...(userId ? [userId] : [])];
+    reportTask('Apply faults', sendDevCommand(ports, { type: 'setFaults', userIds, faults }));
   }, [userId, faults]);
 
   return (
@@ -53,6 +54,12 @@ export function FaultControls(): ReactNode {
           options={['none', 'timeout', 'failure']}
           value={faults.scan}
           onChange={(scan) => setServerFaults({ scan })}
+        />
+        <Choice
+          label="Payment gateway"
+          options={['none', 'decline', 'timeout_before', 'timeout_after']}
+          value={faults.payment}
+          onChange={(payment) => setServerFaults({ payment })}
         />
         <Choice
           label="Photo upload"

@@ -3,6 +3,7 @@ import { renderRoot } from '../renderRoot';
 import { AccountControls } from './AccountControls';
 import { FaultControls } from './FaultControls';
 import { usePanelStatus } from './panelStatus';
+import { OrderControls } from './OrderControls';
 
 function DevPanel(): ReactNode {
   return (
@@ -10,6 +11,7 @@ function DevPanel(): ReactNode {
       <h1>Dev panel</h1>
       <AccountControls />
       <FaultControls />
+      <OrderControls />
       <output>{usePanelStatus()}</output>
     </>
   );

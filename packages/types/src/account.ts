@@ -48,7 +48,15 @@ export const suggestionSchema = z.object({
 });
 export type Suggestion = z.infer<typeof suggestionSchema>;
 
+/** Replaces a deleted user's id in the documents that other users keep. */
+export const DELETED_USER_ID = 'deleted';
+
 export const accountCallables = {
+  deleteAccount: {
+    request: emptySchema,
+    /** The account is deleted only when `openOrders` is empty. */
+    response: z.object({ openOrders: z.array(z.object({ id: idSchema, title: z.string() })) }),
+  },
   createProfile: { request: profileFieldsSchema, response: userSchema },
   getServerTime: { request: emptySchema, response: z.object({ now: instantSchema }) },
 };

@@ -6,6 +6,8 @@ import { addressCallables } from './address';
 import { listingCallables } from './listings';
 import { moderationCallables } from './moderation';
 import { offerCallables } from './offers';
+import { orderCallables } from './orders';
+import { ratingCallables } from './ratings';
 import { scanCallables } from './scan';
 
 /** The request and response schema of every callable function, by function name. */
@@ -17,6 +19,8 @@ export const callableSchemas = {
   ...listingCallables,
   ...moderationCallables,
   ...offerCallables,
+  ...orderCallables,
+  ...ratingCallables,
   ...scanCallables,
 };
 

@@ -46,6 +46,11 @@ export const errorCodeSchema = z.enum([
   'offer_not_your_turn',
   'conflict_of_interest',
   'payments_unavailable',
+  'checkout_unavailable',
+  'total_changed',
+  'payment_pending',
+  'order_state_changed',
+  'rate_unavailable',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

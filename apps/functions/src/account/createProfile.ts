@@ -2,12 +2,16 @@ import type { User } from '@shelfwyrm/types';
 import type { CallableHandler } from '../runtime/context';
 import { findDocument } from '../runtime/documents';
 import { getPublicProfiles, getUsers } from './users';
+import { restoreRetainedState } from '../deletion/restoreRetainedState';
+import { runUnitOfWork } from '../runtime/unitOfWork';
 
 export const createProfile: CallableHandler<'createProfile'> = (
-  { firestore, caller, now },
+  context,
   { displayName, country },
 ) =>
-  firestore.runTransaction(async (transaction) => {
+  runUnitOfWork(context, async (work) => {
+    const { caller } = context;
+    const { firestore, transaction, now } = work;
     const reference = getUsers(firestore).doc(caller.userId);
     const existingUser = await findDocument(reference, transaction);
     if (existingUser) return existingUser;
@@ -28,7 +32,7 @@ export const createProfile: CallableHandler<'createProfile'> = (
       premiumUntil: null,
       packScans: 0,
       payoutAccountId: null,
-      suspended: false,
+      suspended: await restoreRetainedState(context, work),
       deletionStartedAt: null,
     };
     transaction.create(reference, user);

@@ -4,6 +4,8 @@ import { expireUserOffers } from '../offers/expireOffer';
 import type { ServerContext } from '../runtime/context';
 import { findDocument, queryIds } from '../runtime/documents';
 import { refreshListingVisibility } from './refreshListingVisibility';
+import { getOrders } from '../orders/orders';
+import { runOrderEvent } from '../orders/runOrderEvent';
 
 /** Brings a user's marketplace activity in line with their current `suspended` flag. Idempotent. */
 export async function applySuspension(context: ServerContext, userId: string): Promise<void> {
@@ -13,4 +15,9 @@ export async function applySuspension(context: ServerContext, userId: string): P
   }
   if (!(await findDocument(getUsers(firestore).doc(userId)))?.suspended) return;
   await expireUserOffers(context, userId);
+  const unshippedOrders = getOrders(firestore)
+    .where('sellerId', '==', userId)
+    .where('trackingNumber', '==', null);
+  for (const orderId of await queryIds(unshippedOrders))
+    await runOrderEvent(context, orderId, () => ({ type: 'moderation' }));
 }

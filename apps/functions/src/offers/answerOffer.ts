@@ -12,6 +12,7 @@ import {
   setOfferStatus,
   updateOffer,
 } from './offers';
+import { startTrade } from '../orders/startTrade';
 
 const RESERVATION_PERIOD_MS = 48 * HOUR_MS;
 
@@ -30,7 +31,9 @@ export const acceptOffer: CallableHandler<'acceptOffer'> = (context, { offerId, 
     setOfferStatus(work, offer, 'accepted', userId);
     updateListing(work, listing.id, { status: 'reserved', buyerId: offer.buyerId });
     const deadlineAt = work.now + RESERVATION_PERIOD_MS;
-    updateOffer(work, offerId, { deadlineAt });
+    const { tradeParcel } = offer;
+    if (tradeParcel) await startTrade(work, { listing, offer, tradeParcel, deadlineAt });
+    else updateOffer(work, offerId, { deadlineAt });
     return {};
   });
 

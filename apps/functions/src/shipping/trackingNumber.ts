@@ -1,3 +1,4 @@
+import { calculateCheckDigit } from '@shelfwyrm/logic';
 import type { ShippingService } from '@shelfwyrm/types';
 
 /** The IMpb application identifier of a commercial mailer with a 9-digit mailer id. */
@@ -10,13 +11,6 @@ const SERVICE_TYPE_CODES: Record<ShippingService, string> = {
   priority_mail: '055',
   priority_mail_express: '701',
 };
-
-function calculateCheckDigit(digits: string): number {
-  const weightedSum = [...digits]
-    .reverse()
-    .reduce((sum, digit, index) => sum + Number(digit) * (index % 2 === 0 ? 3 : 1), 0);
-  return (10 - (weightedSum % 10)) % 10;
-}
 
 /** Returns a 22-digit Intelligent Mail package barcode number. `serialNumber` wraps at 7 digits. */
 export function createTrackingNumber(

@@ -1,15 +1,9 @@
+import { calculateCheckDigit } from '@shelfwyrm/logic';
 import type { TextLine } from '../../vision/readTextLines';
 import { LINE_SEPARATOR } from './alignText';
 import { listPhrases } from './phrases';
 
 const MIN_DIGIT_CONFIDENCE = 0.85;
-
-function calculateGtinCheckDigit(digits: string): number {
-  const weightedSum = [...digits]
-    .reverse()
-    .reduce((sum, digit, index) => sum + Number(digit) * (index % 2 === 0 ? 3 : 1), 0);
-  return (10 - (weightedSum % 10)) % 10;
-}
 
 function isValidIsbn10(isbn: string): boolean {
   return (
@@ -26,13 +20,13 @@ function isValidIsbn10(isbn: string): boolean {
 function parseBarcode(key: string): string | undefined {
   const gtin = /^\d{12,13}$|(?<=sbn(13)?)97[89]\d{10}/.exec(key)?.[0];
   if (gtin)
-    return gtin.endsWith(String(calculateGtinCheckDigit(gtin.slice(0, -1))))
+    return gtin.endsWith(String(calculateCheckDigit(gtin.slice(0, -1))))
       ? gtin.padStart(13, '0')
       : undefined;
   const isbn = /(?<=sbn(10)?)\d{9}[\dx]$/.exec(key)?.[0];
   if (!isbn || !isValidIsbn10(isbn)) return undefined;
   const digits = `978${isbn.slice(0, -1)}`;
-  return `${digits}${calculateGtinCheckDigit(digits)}`;
+  return `${digits}${calculateCheckDigit(digits)}`;
 }
 
 /** Returns the numbers with a valid check digit that are printed beside unreadable bars. */

@@ -1,0 +1,51 @@
+import type { CallableHandler } from '../runtime/context';
+import { readDocument } from '../runtime/documents';
+import { getOrderAddresses, readOrder, requireRole } from './orders';
+import { runOrderEvent } from './runOrderEvent';
+
+// None of these needs marketplace access: an order outlasts a country change or a suspension.
+
+export const getDeliveryAddress: CallableHandler<'getDeliveryAddress'> = async (
+  context,
+  { orderId },
+) => {
+  requireRole(context, await readOrder(context, orderId), 'buyer');
+  return (await readDocument(getOrderAddresses(context.firestore).doc(orderId))).to;
+};
+
+export const getRates: CallableHandler<'getRates'> = async (context, { orderId }) => {
+  const order = await readOrder(context, orderId);
+  requireRole(context, order);
+  return { rates: order.rates };
+};
+
+export const cancelOrder: CallableHandler<'cancelOrder'> = async (context, { orderId }) => {
+  await runOrderEvent(context, orderId, (order) => {
+    const role = requireRole(context, order);
+    return order.status === 'canceled' || order.status === 'refunded'
+      ? null
+      : { type: 'cancel', role };
+  });
+  return {};
+};
+
+export const confirmReceipt: CallableHandler<'confirmReceipt'> = async (context, { orderId }) => {
+  await runOrderEvent(context, orderId, (order) => {
+    requireRole(context, order, 'buyer');
+    return order.status === 'completed' ? null : { type: 'confirm' };
+  });
+  return {};
+};
+
+export const disputeOrder: CallableHandler<'disputeOrder'> = async (
+  context,
+  { orderId, reason },
+) => {
+  await runOrderEvent(context, orderId, (order) => {
+    requireRole(context, order);
+    return order.status === 'disputed'
+      ? null
+      : { type: 'dispute', reporterId: context.caller.userId, reason };
+  });
+  return {};
+};

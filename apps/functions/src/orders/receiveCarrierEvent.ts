@@ -1,0 +1,47 @@
+import { AppError, carrierEventSchema } from '@shelfwyrm/types';
+import { Webhook } from 'standardwebhooks';
+import { z } from 'zod';
+import type { ServerContext } from '../runtime/context';
+import type { EndpointRequest } from '../runtime/defineEndpoint';
+import { queryIds } from '../runtime/documents';
+import { parseRequest } from '../runtime/parseRequest';
+import { getOrders } from './orders';
+import { runOrderEvent } from './runOrderEvent';
+
+const deliverySchema = carrierEventSchema.extend({ trackingNumber: z.string().regex(/^\d{22}$/) });
+
+type SignedRequest = Pick<EndpointRequest, 'rawBody' | 'headers'>;
+
+function verifySignature(secret: string | null, { rawBody, headers }: SignedRequest): object {
+  if (!secret) throw new AppError('permission_denied', 'No carrier webhook secret is configured');
+  const webhook = new Webhook(secret);
+  try {
+    return webhook.verify(rawBody, headers as Record<string, string>) as object;
+  } catch (cause) {
+    throw new AppError(
+      cause instanceof SyntaxError ? 'invalid_request' : 'unauthenticated',
+      `Webhook verification failed: ${String(cause)}`,
+    );
+  }
+}
+
+/** Applies a Standard Webhooks delivery. Its signed `webhook-id` header is the event's id. */
+export async function receiveCarrierEvent(
+  context: ServerContext,
+  request: SignedRequest,
+): Promise<void> {
+  const body = verifySignature(context.getCarrierWebhookSecret(), request);
+  const { trackingNumber, ...carrierEvent } = parseRequest(deliverySchema, {
+    ...body,
+    id: request.headers['webhook-id'],
+  });
+  // Serial numbers wrap, so the newest order owns a tracking number.
+  const [orderId] = await queryIds(
+    getOrders(context.firestore)
+      .where('trackingNumber', '==', trackingNumber)
+      .orderBy('createdAt', 'desc')
+      .limit(1),
+  );
+  if (!orderId) throw new AppError('not_found', `No order has trackingNumber=${trackingNumber}`);
+  await runOrderEvent(context, orderId, () => ({ type: 'carrier', carrierEvent }));
+}

@@ -1,0 +1,2 @@
+export * from './orderState';
+export * from './transitionOrder';

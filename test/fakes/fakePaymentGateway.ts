@@ -1,0 +1,64 @@
+import type {
+  PaymentGateway,
+  PaymentInstruction,
+  PaymentResult,
+} from '@shelfwyrm/functions/dependencies';
+import {
+  findDocument,
+  getCollection,
+  type Collection,
+} from '@shelfwyrm/functions/runtime/documents';
+import type { Firestore } from 'firebase-admin/firestore';
+
+export type PaymentFault = 'none' | 'decline' | 'timeout_before' | 'timeout_after';
+
+export interface LedgerEntry {
+  orderId: string;
+  method: keyof PaymentGateway;
+  amountCents: number;
+  result: PaymentResult;
+}
+
+/** Entries by idempotency key. Emulated functions run in separate processes, so the ledger is in Firestore. */
+export function getLedger(firestore: Firestore): Collection<LedgerEntry> {
+  return getCollection(firestore, 'fakePaymentLedger');
+}
+
+/** `getFault` decides, per call, whether it is declined or times out before or after it is applied. */
+export function createFakePaymentGateway(
+  firestore: Firestore,
+  getFault: (orderId: string, method: keyof PaymentGateway) => PaymentFault | Promise<PaymentFault>,
+): PaymentGateway {
+  async function applyInstruction(
+    method: keyof PaymentGateway,
+    { idempotencyKey, amountCents }: PaymentInstruction,
+  ): Promise<PaymentResult> {
+    const [orderId = ''] = idempotencyKey.split('_');
+    const fault = await getFault(orderId, method);
+    const timeoutError = new Error(
+      `Injected gateway timeout: idempotencyKey=${idempotencyKey} fault=${fault}`,
+    );
+    if (fault === 'timeout_before') throw timeoutError;
+
+    const reference = getLedger(firestore).doc(idempotencyKey);
+    const recordedResult = await firestore.runTransaction(async (transaction) => {
+      const entry = await findDocument(reference, transaction);
+      if (entry) return entry.result;
+      const result: PaymentResult =
+        fault === 'decline'
+          ? { status: 'declined' }
+          : { status: 'succeeded', reference: `fake_${idempotencyKey}` };
+      transaction.create(reference, { orderId, method, amountCents, result });
+      return result;
+    });
+    if (fault === 'timeout_after') throw timeoutError;
+    return recordedResult;
+  }
+
+  return {
+    authorize: (instruction) => applyInstruction('authorize', instruction),
+    capture: (instruction) => applyInstruction('capture', instruction),
+    refund: (instruction) => applyInstruction('refund', instruction),
+    payout: (instruction) => applyInstruction('payout', instruction),
+  };
+}
