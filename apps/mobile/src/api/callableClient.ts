@@ -33,6 +33,8 @@ export function createCallableClient(
       const { data } = await httpsCallable(functions, name, { timeout: CALL_TIMEOUT_MS })(request);
       return callableSchemas[name].response.parse(data) as CallableResponse<Name>;
     } catch (error) {
+      // The SDK reports a dropped connection as an internal error.
+      assertOnline(network, name);
       throw convertFirebaseError(error);
     }
   };

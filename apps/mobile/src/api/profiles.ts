@@ -1,12 +1,18 @@
-import { idSchema, publicProfileSchema, type PublicProfile } from '@shelfwyrm/types';
+import {
+  idSchema,
+  publicProfileSchema,
+  ratingSchema,
+  type PublicProfile,
+  type Rating,
+} from '@shelfwyrm/types';
 import { deleteDoc, doc, setDoc } from 'firebase/firestore';
 import { z } from 'zod';
-import type { QueryState } from '@/lib/queryState';
+import type { ListState, QueryState } from '@/lib/queryState';
 import { useBackend } from './BackendContext';
 import { listenToQuery } from './listeners';
-import { buildBlockedUsersQuery } from './queries';
+import { buildBlockedUsersQuery, buildRatingsQuery } from './queries';
 import { useFirestoreWrite, type FirestoreWrite } from './useFirestoreWrite';
-import { useLiveDocument } from './useLiveData';
+import { useLiveDocument, useLiveList } from './useLiveData';
 import { useSubscription } from './useSubscription';
 
 const blockedUserIdSchema = z.object({ id: idSchema }).transform(({ id }) => id);
@@ -28,4 +34,8 @@ export function useSetBlocked(userId: string, blockedUserId: string): FirestoreW
     const reference = doc(firestore, 'users', userId, 'blockedUsers', blockedUserId);
     return isBlocked ? setDoc(reference, { id: blockedUserId }) : deleteDoc(reference);
   });
+}
+
+export function useRatings(toUserId: string): ListState<Rating> {
+  return useLiveList(toUserId, (firestore) => buildRatingsQuery(firestore, toUserId), ratingSchema);
 }

@@ -90,3 +90,27 @@ export function buildModerationActionsQuery(
     orderBy('createdAt', 'desc'),
   );
 }
+
+export function buildRatingsQuery(firestore: Firestore, toUserId: string): Query {
+  return query(
+    collection(firestore, 'ratings'),
+    where('toUserId', '==', toUserId),
+    orderBy('createdAt', 'desc'),
+  );
+}
+
+export function buildDisputedOrdersQuery(firestore: Firestore): Query {
+  return query(
+    collection(firestore, 'orders'),
+    where('status', '==', 'disputed'),
+    orderBy('dispute.openedAt'),
+  );
+}
+
+export function buildPaymentReviewQuery(firestore: Firestore): Query {
+  return query(
+    collection(firestore, 'orders'),
+    where('pendingPayment.needsReview', '==', true),
+    orderBy('updatedAt'),
+  );
+}

@@ -47,6 +47,11 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   offer_not_your_turn: "It's the other collector's turn to answer.",
   conflict_of_interest: "You're involved in this one, so another moderator has to decide.",
   payments_unavailable: "Payments aren't available in this version of the app.",
+  checkout_unavailable: "Checkout isn't available yet, so nothing was charged.",
+  total_changed: 'The total has changed, so nothing was charged. Check the new total.',
+  payment_pending: "We're still confirming a payment on this order. Try again in a little while.",
+  order_state_changed: "This order has moved on, so that's no longer possible.",
+  rate_unavailable: "That shipping option isn't available for this order.",
 };
 
 export function getMessageForCode(code: ErrorCode): string {

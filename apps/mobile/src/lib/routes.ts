@@ -23,6 +23,10 @@ export type RootStackParamList = {
   Scan: undefined;
   EditProfile: undefined;
   Suggestion: undefined;
+  DeleteAccount: undefined;
+  Orders: undefined;
+  Order: { orderId: string };
+  Checkout: { listingId: string };
   Moderation: undefined;
   Address: undefined;
   BlockedUsers: undefined;

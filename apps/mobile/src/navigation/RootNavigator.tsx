@@ -10,10 +10,12 @@ import { ProfileLoadingScreen } from '@/screens/onboarding/ProfileLoadingScreen'
 import { SignInScreen } from '@/screens/onboarding/SignInScreen';
 import { StackNavigator } from './StackNavigator';
 import { MarketplaceProvider } from '@/features/marketplace/MarketplaceProvider';
+import { useSignOutOnDeletion } from '@/auth/useSignOutOnDeletion';
 
 function AccountNavigator({ identity }: { identity: Identity }): ReactNode {
   const userQuery = useUserDocument(identity.userId);
   const user = userQuery.data;
+  useSignOutOnDeletion(user);
   if (user === undefined) return <ProfileLoadingScreen query={userQuery} />;
   if (user === null) return <CreateProfileScreen googleName={identity.googleName} />;
   return (

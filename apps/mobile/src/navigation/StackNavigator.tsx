@@ -20,6 +20,10 @@ import { PublicProfileScreen } from '@/screens/profile/PublicProfileScreen';
 import { BlockedUsersScreen } from '@/screens/profile/BlockedUsersScreen';
 import { AddressScreen } from '@/screens/profile/AddressScreen';
 import { ModerationScreen } from '@/screens/moderation/ModerationScreen';
+import { CheckoutScreen } from '@/screens/orders/CheckoutScreen';
+import { OrderScreen } from '@/screens/orders/OrderScreen';
+import { OrdersScreen } from '@/screens/orders/OrdersScreen';
+import { DeleteAccountScreen } from '@/screens/profile/DeleteAccountScreen';
 import { usePalette } from '@/theme/ThemeContext';
 import { TabNavigator } from './TabNavigator';
 
@@ -64,6 +68,10 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
         <Stack.Screen name="Address" component={AddressScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
+        <Stack.Screen name="Checkout" component={CheckoutScreen} />
+        <Stack.Screen name="Order" component={OrderScreen} />
+        <Stack.Screen name="Orders" component={OrdersScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

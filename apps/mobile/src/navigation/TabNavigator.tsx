@@ -34,7 +34,7 @@ export function TabNavigator(): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const hasMarketplace = canUseMarketplace(useUser());
-  const { offerCount } = useInboxCounts();
+  const { totalCount } = useInboxCounts();
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -60,7 +60,7 @@ export function TabNavigator(): ReactNode {
           <Tabs.Screen
             name="Inbox"
             component={InboxScreen}
-            options={{ ...createTabOptions('Inbox', Inbox), tabBarBadge: offerCount || undefined }}
+            options={{ ...createTabOptions('Inbox', Inbox), tabBarBadge: totalCount || undefined }}
           />
         </>
       )}

@@ -66,6 +66,12 @@ export interface FileStore {
   removeFile: (fileName: string) => Promise<void>;
 }
 
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
 export interface DeviceLocale {
   languageTag: string;
   countryCode: string;
@@ -129,6 +135,8 @@ export interface DeviceAdapters {
   photoPicker: PhotoPicker;
   imageResizer: ImageResizer;
   files: FileStore;
+  /** Opens the system share sheet. Resolves when it closes, also on cancel. */
+  shareFile: (file: SharedFile) => Promise<void>;
   locale: DeviceLocale;
   hideSplashScreen: () => Promise<void>;
 }

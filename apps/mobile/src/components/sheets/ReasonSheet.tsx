@@ -22,6 +22,7 @@ const formSchema = z
 export interface ReasonPrompt {
   title: string;
   message: string;
+  inputLabel?: string;
   submitLabel: string;
   /** Common reasons, each of which is enough by itself. */
   presets: readonly string[];
@@ -31,6 +32,7 @@ export interface ReasonPrompt {
 export function ReasonSheet({
   title,
   message,
+  inputLabel = 'Details',
   submitLabel,
   presets,
   onSubmit,
@@ -59,12 +61,14 @@ export function ReasonSheet({
       }
     >
       <Text color="muted">{message}</Text>
-      <ChipField
-        label="Reason"
-        options={presets.map((preset) => ({ value: preset, label: preset }))}
-        {...useFieldBinding(form.control, 'preset')}
-      />
-      <TextField control={form.control} name="reason" label="Details" multiline />
+      {presets.length > 0 && (
+        <ChipField
+          label="Reason"
+          options={presets.map((preset) => ({ value: preset, label: preset }))}
+          {...useFieldBinding(form.control, 'preset')}
+        />
+      )}
+      <TextField control={form.control} name="reason" label={inputLabel} multiline />
     </Sheet>
   );
 }

@@ -9,7 +9,7 @@ import { ExchangeThumbnail } from '@/features/marketplace/BundleArtwork';
 import { useDisplayName } from '@/features/profile/MemberRow';
 import { joinFacts } from '@/lib/joinFacts';
 import { Deadline } from './Deadline';
-import type { InboxStatus } from './inboxStatus';
+import { getStatusTone, type InboxStatus } from './inboxStatus';
 
 interface InboxRowProps {
   exchange: Exchange;
@@ -28,7 +28,7 @@ export function InboxRow({ exchange, summary, status, onPress }: InboxRowProps):
       onPress={onPress}
     >
       <Row wrap>
-        <Badge label={status.label} tone={status.needsAction ? 'accent' : status.tone} />
+        <Badge label={status.label} tone={getStatusTone(status)} />
         <Deadline deadlineAt={exchange.deadlineAt} />
       </Row>
     </ListRow>

@@ -44,6 +44,12 @@ export function BuyerActions({ listing }: { listing: Listing }): ReactNode {
           ]}
         />
       )}
+      {!tradeOnly && (
+        <Button
+          label={`Buy for ${priceLabel}`}
+          onPress={() => navigation.navigate('Checkout', { listingId })}
+        />
+      )}
       {offerSheet.isOpen && (
         <OfferAmountSheet
           title="Make an offer"

@@ -8,7 +8,7 @@ import { FLAG_REASON_LABELS } from './listingLabels';
 /** Explains why a listing is not on sale. */
 export function ListingStatusBanner({ listing }: { listing: Listing }): ReactNode {
   const navigation = useNavigation();
-  const { id, status, buyerId, flagReasons } = listing;
+  const { id, status, buyerId, orderId, flagReasons } = listing;
   if (status === 'removed') return <Banner tone="neutral" message="This listing has ended." />;
   if (status === 'pending_review') {
     const reasons = flagReasons.map((reason) => FLAG_REASON_LABELS[reason]).join(', ');
@@ -17,6 +17,21 @@ export function ListingStatusBanner({ listing }: { listing: Listing }): ReactNod
         tone="warning"
         title="Waiting for review"
         message={`A moderator will check this before it goes live. Reason: ${reasons}.`}
+      />
+    );
+  }
+  if (orderId) {
+    const message =
+      status === 'sold'
+        ? 'This listing has sold.'
+        : 'This listing is reserved until its order is paid.';
+    return (
+      <Banner
+        message={message}
+        action={{
+          label: 'View order',
+          onPress: () => navigation.navigate('Order', { orderId }, { pop: true }),
+        }}
       />
     );
   }

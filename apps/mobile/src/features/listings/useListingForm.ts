@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { estimateParcel } from '@shelfwyrm/logic';
+import { createBundleTitle, estimateParcel } from '@shelfwyrm/logic';
 import { LIMITS, listingFieldsSchema } from '@shelfwyrm/types';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -38,13 +38,12 @@ interface ListingForm extends UseFormReturn<ListingFormValues, unknown, ListingF
 }
 
 function deriveValues(items: readonly SelectedItem[]): DerivedValues {
-  const firstName = items[0]?.name ?? '';
   const photoKeys = [
     ...items.flatMap((item) => item.photoKeys.slice(0, 1)),
     ...items.flatMap((item) => item.photoKeys.slice(1)),
   ];
   return {
-    title: items.length > 1 ? `${firstName} and ${items.length - 1} more` : firstName,
+    title: createBundleTitle(items),
     photos: photoKeys.slice(0, LIMITS.photoCount).map((key) => ({ key })),
     parcel: formatParcel(estimateParcel(items)),
   };

@@ -1,13 +1,15 @@
-import type { Offer } from '@shelfwyrm/types';
+import type { Offer, Order } from '@shelfwyrm/types';
 import type { ReactNode } from 'react';
 import { useOffers } from '@/api/offers';
 import { useBlockedUserIds } from '@/api/profiles';
 import { useUser } from '@/auth/SessionContext';
 import { createRequiredContext } from '@/lib/createRequiredContext';
 import type { ListState } from '@/lib/queryState';
+import { useOrders } from '@/api/orders';
 
 interface Marketplace {
   offers: ListState<Offer>;
+  orders: ListState<Order>;
   blockedUserIds: readonly string[];
 }
 
@@ -20,6 +22,7 @@ export function MarketplaceProvider({ children }: { children: ReactNode }): Reac
   const userId = useUser().id;
   const marketplace = {
     offers: useOffers(userId),
+    orders: useOrders(userId),
     blockedUserIds: useBlockedUserIds(userId).data ?? [],
   };
   return <MarketplaceContext value={marketplace}>{children}</MarketplaceContext>;

@@ -34,7 +34,7 @@ function useAcceptPrompt(
 export function OfferActions({ offer }: { offer: Offer }): ReactNode {
   const navigation = useNavigation();
   const userId = useUser().id;
-  const { id: offerId, listingId, revision } = offer;
+  const { id: offerId, listingId, orderId, revision } = offer;
   const isBuyer = userId === offer.buyerId;
   const canAnswer = isOfferUnanswered(offer) && offer.lastActorId !== userId;
   const hasPrice = useListing(listingId).data?.tradeOnly === false;
@@ -69,6 +69,15 @@ export function OfferActions({ offer }: { offer: Offer }): ReactNode {
               variant: 'secondary',
               onPress: () => navigation.navigate('ProposeTrade', { listingId }),
             },
+          isBuyer &&
+            isOfferAwaitingCheckout(offer) && {
+              label: 'Check out',
+              onPress: () => navigation.navigate('Checkout', { listingId }),
+            },
+          orderId !== null && {
+            label: 'View order',
+            onPress: () => navigation.navigate('Order', { orderId }, { pop: true }),
+          },
           canAnswer && { label: 'Accept', prompt: acceptPrompt },
         ]}
       />

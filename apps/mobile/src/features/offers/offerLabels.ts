@@ -1,14 +1,13 @@
 import { isOfferAwaitingCheckout, isOfferUnanswered } from '@shelfwyrm/logic';
 import type { Offer, OfferStatus } from '@shelfwyrm/types';
-import type { BadgeProps } from '@/components/Badge';
 import type { InboxStatus } from '@/features/inbox/inboxStatus';
 
 export const TRADE_TERMS_NOTICE =
   'Trades have no fee. Each of you pays the shipping of what you receive, and only that shipping is held in escrow, not the value of the items.';
 
-export const BADGE_BY_OFFER_STATUS: Record<OfferStatus, BadgeProps> = {
-  open: { label: 'Waiting for an answer', tone: 'info' },
-  countered: { label: 'Waiting for an answer', tone: 'info' },
+export const BADGE_BY_OFFER_STATUS: Record<OfferStatus, InboxStatus> = {
+  open: { label: 'Sent', tone: 'info' },
+  countered: { label: 'Sent', tone: 'info' },
   accepted: { label: 'Accepted', tone: 'success' },
   declined: { label: 'Declined' },
   expired: { label: 'Expired' },

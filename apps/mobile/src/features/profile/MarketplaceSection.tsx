@@ -15,11 +15,12 @@ import { Section } from '@/components/Section';
 import { useMarketplace } from '@/features/marketplace/MarketplaceProvider';
 import { SuspensionBanner } from '@/features/marketplace/SuspensionBanner';
 import { usePayoutSetup } from '@/features/marketplace/usePayoutSetup';
+import Package from 'lucide-react-native/icons/package';
 
 export function MarketplaceSection(): ReactNode {
   const navigation = useNavigation();
   const user = useUser();
-  const { blockedUserIds } = useMarketplace();
+  const { blockedUserIds, orders } = useMarketplace();
   const payoutSetup = usePayoutSetup();
   const hasAccess = canUseMarketplace(user);
   const address = user.shippingAddress;
@@ -40,6 +41,11 @@ export function MarketplaceSection(): ReactNode {
       icon: Star,
       title: 'Public profile',
       onPress: () => navigation.navigate('PublicProfile', { userId: user.id }),
+    },
+    Boolean(orders.data?.length) && {
+      icon: Package,
+      title: 'Orders',
+      onPress: () => navigation.navigate('Orders'),
     },
     user.country === 'US' && {
       icon: MapPin,

@@ -10,6 +10,7 @@ import { createOptions, OptionSheet } from '@/components/sheets/OptionSheet';
 import { useDisclosure } from '@/lib/useDisclosure';
 import { setPreferences, usePreferences } from '@/state/preferencesStore';
 import { SignOutSheet } from './SignOutSheet';
+import Trash from 'lucide-react-native/icons/trash';
 
 const APPEARANCE_LABELS = { system: 'Match my device', dark: 'Dark', light: 'Light' };
 
@@ -38,6 +39,12 @@ export function SettingsSections(): ReactNode {
       <Section title="Account">
         <RowGroup>
           <ListRow icon={LogOut} title="Sign out" onPress={signOutSheet.open} />
+          <ListRow
+            icon={Trash}
+            tone="danger"
+            title="Delete my data"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </RowGroup>
       </Section>
       {appearanceSheet.isOpen && (

@@ -9,6 +9,7 @@ import { createGoogleSignIn } from './googleSignIn';
 import { imageResizer } from './imageResizer';
 import { createNetworkMonitor } from './networkMonitor';
 import { photoPicker } from './photoPicker';
+import { shareFile } from './shareFile';
 
 const DATABASE_NAME = 'shelfwyrm';
 
@@ -21,6 +22,7 @@ export function createDeviceAdapters(): DeviceAdapters {
     photoPicker,
     imageResizer,
     files: fileStore,
+    shareFile,
     locale: getDeviceLocale(),
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
   };

@@ -1,19 +1,27 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { ChipTabs } from '@/components/ChipTabs';
 import { TabScreen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useInboxCounts } from '@/features/inbox/useInboxCounts';
 import { SuspensionBanner } from '@/features/marketplace/SuspensionBanner';
 import { OfferList } from '@/features/offers/OfferList';
+import { OrderList } from '@/features/orders/OrderList';
 import { useIsOnline } from '@/platform/useIsOnline';
 
 export function InboxScreen(): ReactNode {
-  const { offerCount } = useInboxCounts();
-  const summary = offerCount > 0 ? `${offerCount} waiting for you` : 'All caught up';
+  const { offerCount, orderCount, totalCount } = useInboxCounts();
+  const [section, setSection] = useState('offers');
+  const summary = totalCount > 0 ? `${totalCount} waiting for you` : 'All caught up';
+  const tabs = [
+    { value: 'offers', label: 'Offers', count: offerCount },
+    { value: 'orders', label: 'Orders', count: orderCount },
+  ];
   return (
     <TabScreen title="Inbox" summary={useIsOnline() ? summary : 'Offline'}>
-      <ScrollBody>
+      <ChipTabs tabs={tabs} value={section} onChange={setSection} />
+      <ScrollBody key={section}>
         <SuspensionBanner />
-        <OfferList />
+        {section === 'offers' ? <OfferList /> : <OrderList />}
       </ScrollBody>
     </TabScreen>
   );

@@ -1,20 +1,15 @@
 import type { ReactNode } from 'react';
-import { useListing } from '@/api/listings';
-import { DocumentView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ListingPage } from '@/features/listings/ListingPage';
-import { getMessageForCode } from '@/lib/errorMessages';
+import { ListingView } from '@/features/listings/ListingView';
 import type { ScreenProps } from '@/lib/routes';
 
 export function ListingScreen({ route }: ScreenProps<'Listing'>): ReactNode {
   return (
     <Screen title="Listing">
-      <DocumentView
-        query={useListing(route.params.listingId)}
-        missingMessage={getMessageForCode('listing_unavailable')}
-      >
+      <ListingView listingId={route.params.listingId}>
         {(listing) => <ListingPage listing={listing} />}
-      </DocumentView>
+      </ListingView>
     </Screen>
   );
 }

@@ -4,9 +4,12 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { ActionHistory } from '@/features/moderation/ActionHistory';
 import { ReportQueue } from '@/features/moderation/ReportQueue';
+import { DisputeQueue, PaymentQueue } from '@/features/moderation/OrderQueues';
 
 const TABS = [
   { value: 'reports', label: 'Reports', content: <ReportQueue /> },
+  { value: 'disputes', label: 'Disputes', content: <DisputeQueue /> },
+  { value: 'payments', label: 'Payments', content: <PaymentQueue /> },
   {
     value: 'suspensions',
     label: 'Suspended',

@@ -1,27 +1,22 @@
 import type { ReactNode } from 'react';
-import { useListing } from '@/api/listings';
-import { DocumentView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { AddressGate } from '@/features/marketplace/AddressForm';
 import { TradeForm } from '@/features/offers/TradeForm';
-import { getMessageForCode } from '@/lib/errorMessages';
+import { ListingView } from '@/features/listings/ListingView';
 import type { ScreenProps } from '@/lib/routes';
 
 export function ProposeTradeScreen({ navigation, route }: ScreenProps<'ProposeTrade'>): ReactNode {
   return (
     <Screen title="Propose a trade">
       <AddressGate>
-        <DocumentView
-          query={useListing(route.params.listingId)}
-          missingMessage={getMessageForCode('listing_unavailable')}
-        >
+        <ListingView listingId={route.params.listingId}>
           {(listing) => (
             <TradeForm
               listing={listing}
               onProposed={(offerId) => navigation.popTo('OfferThread', { offerId })}
             />
           )}
-        </DocumentView>
+        </ListingView>
       </AddressGate>
     </Screen>
   );

@@ -17,6 +17,7 @@ import { describeActivity, RatingSummary } from '@/features/profile/MemberRow';
 import { joinFacts } from '@/lib/joinFacts';
 import type { ScreenProps } from '@/lib/routes';
 import { useFormatters } from '@/platform/useFormatters';
+import { RatingList } from '@/features/ratings/RatingList';
 
 export function PublicProfileScreen({ route }: ScreenProps<'PublicProfile'>): ReactNode {
   const { userId } = route.params;
@@ -54,6 +55,9 @@ export function PublicProfileScreen({ route }: ScreenProps<'PublicProfile'>): Re
                 />
               </Section>
             )}
+            <Section title="Reviews">
+              <RatingList userId={userId} />
+            </Section>
           </ScrollBody>
         )}
       </DocumentView>

@@ -35,7 +35,7 @@ jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
 jest.mock('react-native-blob-util', () => ({
   config: jest.fn(),
   fs: {
-    dirs: { DocumentDir: '/App Data/Documents' },
+    dirs: { CacheDir: '/App Data/Caches', DocumentDir: '/App Data/Documents' },
     exists: jest.fn(),
     readFile: jest.fn(),
     unlink: jest.fn(),
@@ -47,6 +47,7 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-vision-camera', () => {
   const photoOutput = { capturePhotoToFile: jest.fn() };
   return {

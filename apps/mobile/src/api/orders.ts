@@ -1,0 +1,24 @@
+import { orderSchema, type Order } from '@shelfwyrm/types';
+import type { ListState, QueryState } from '@/lib/queryState';
+import { buildDisputedOrdersQuery, buildInboxQuery, buildPaymentReviewQuery } from './queries';
+import { useLiveDocument, useLiveList } from './useLiveData';
+
+export function useOrders(userId: string): ListState<Order> {
+  return useLiveList(
+    userId,
+    (firestore) => buildInboxQuery(firestore, 'orders', userId),
+    orderSchema,
+  );
+}
+
+export function useOrder(orderId: string): QueryState<Order | null> {
+  return useLiveDocument(`orders/${orderId}`, orderSchema);
+}
+
+export function useDisputedOrders(): ListState<Order> {
+  return useLiveList('disputed', buildDisputedOrdersQuery, orderSchema);
+}
+
+export function usePaymentReviewOrders(): ListState<Order> {
+  return useLiveList('paymentReview', buildPaymentReviewQuery, orderSchema);
+}

@@ -1,0 +1,70 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { calculateTotalCents } from '@shelfwyrm/logic';
+import type { Listing } from '@shelfwyrm/types';
+import Lock from 'lucide-react-native/icons/lock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useEffect, type ReactNode } from 'react';
+import { useCallable } from '@/api/useCallable';
+import { useCallableQuery } from '@/api/useCallableQuery';
+import { useUser } from '@/auth/SessionContext';
+import { Banner } from '@/components/Banner';
+import { QueryPlaceholder } from '@/components/QueryView';
+import { ScrollBody } from '@/components/ScrollBody';
+import { SubmitButton } from '@/components/SubmitButton';
+import { SnapshotList } from '@/features/marketplace/SnapshotList';
+import { useFormatters } from '@/platform/useFormatters';
+import { AddressSection } from './AddressSection';
+import { BuyerAmounts } from './AmountFacts';
+import { usePayment } from './usePayment';
+
+export function CheckoutSummary({ listing }: { listing: Listing }): ReactNode {
+  const navigation = useNavigation();
+  const { id: userId, shippingAddress } = useUser();
+  const { formatDollars } = useFormatters();
+  const listingId = listing.id;
+  const quote = useCallableQuery(
+    'getCheckoutQuote',
+    { listingId },
+    { gcTime: 0, dependencies: [shippingAddress?.zip, listing.priceCents] },
+  );
+  const checkout = useCallable('checkout', {
+    onError: ({ code }) => code === 'total_changed' && quote.refetch(),
+  });
+  const payment = usePayment((request) => checkout.mutateAsync({ ...request, listingId }));
+
+  // The listener reports the order even when the response was lost with the connection.
+  const orderId = listing.buyerId === userId ? listing.orderId : null;
+  const openedOrderId = checkout.data?.orderId ?? (payment.isPending ? null : orderId);
+  useEffect(() => {
+    if (openedOrderId)
+      navigation.dispatch(StackActions.replace('Order', { orderId: openedOrderId }));
+  }, [openedOrderId, navigation]);
+
+  const totalCents = quote.data && calculateTotalCents(quote.data);
+  return (
+    <ScrollBody
+      footer={
+        totalCents && (
+          <SubmitButton
+            label={`Pay ${formatDollars(totalCents)}`}
+            icon={Lock}
+            mutation={payment}
+            onPress={() => payment.pay(totalCents)}
+          />
+        )
+      }
+    >
+      <SnapshotList title="Your order" items={listing.items} />
+      {shippingAddress && (
+        <AddressSection address={shippingAddress} onPress={() => navigation.navigate('Address')} />
+      )}
+      {quote.data ? <BuyerAmounts order={quote.data} /> : <QueryPlaceholder query={quote} />}
+      <Banner
+        tone="success"
+        icon={ShieldCheck}
+        title="Held in escrow"
+        message="The seller is paid only after the parcel arrives. If they buy no label within 5 days, you're refunded in full."
+      />
+    </ScrollBody>
+  );
+}

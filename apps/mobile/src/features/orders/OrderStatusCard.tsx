@@ -1,0 +1,45 @@
+import type { Order, OrderStatus } from '@shelfwyrm/types';
+import type { ReactNode } from 'react';
+import { useUser } from '@/auth/SessionContext';
+import { Card } from '@/components/Card';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { getStatusTone } from '@/features/inbox/inboxStatus';
+import { useFormatters } from '@/platform/useFormatters';
+import { describeOrder } from './describeOrder';
+
+const PROGRESS_STATUSES: OrderStatus[] = [
+  'paid_escrow',
+  'label_bought',
+  'in_transit',
+  'delivered',
+  'completed',
+];
+
+export function OrderStatusCard({ order }: { order: Order }): ReactNode {
+  const description = describeOrder(order, useUser().id);
+  const { formatInstant } = useFormatters();
+  const tone = getStatusTone(description);
+  const stepNumber = PROGRESS_STATUSES.indexOf(order.status) + 1;
+  const stepCount = PROGRESS_STATUSES.length;
+  return (
+    <Card>
+      <Text role="heading" variant="title" color={tone}>
+        {description.label}
+      </Text>
+      {stepNumber > 0 && (
+        <ProgressBar
+          label={`Step ${stepNumber} of ${stepCount}`}
+          total={stepCount}
+          segments={[{ value: stepNumber, tone }]}
+        />
+      )}
+      <Text>{description.message}</Text>
+      {order.deadlineAt !== null && description.deadlineLabel !== undefined && (
+        <Text variant="smallStrong" color="muted">
+          {description.deadlineLabel} {formatInstant(order.deadlineAt, 'dateTime')}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import { SIZES } from '@shelfwyrm/tokens';
+import type { Rating } from '@shelfwyrm/types';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useRatings } from '@/api/profiles';
+import { RowGroup } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { ListView } from '@/components/ListView';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useDisplayName } from '@/features/profile/MemberRow';
+import { formatCount } from '@/lib/formatCount';
+import { useFormatters } from '@/platform/useFormatters';
+
+export const STAR_VALUES = [1, 2, 3, 4, 5];
+
+function RatingRow({
+  rating: { fromUserId, stars, comment, createdAt },
+}: {
+  rating: Rating;
+}): ReactNode {
+  const { formatInstant } = useFormatters();
+  return (
+    <ListRow
+      title={useDisplayName(fromUserId)}
+      subtitle={formatInstant(createdAt, 'date')}
+      trailing={
+        <Row accessible role="img" aria-label={formatCount(stars, 'star')} gap="xxs">
+          {STAR_VALUES.map((value) => (
+            <Icon
+              key={value}
+              icon={Star}
+              color="accent"
+              size={SIZES.iconSmall}
+              isFilled={value <= stars}
+            />
+          ))}
+        </Row>
+      }
+    >
+      {comment !== '' && <Text>{comment}</Text>}
+    </ListRow>
+  );
+}
+
+export function RatingList({ userId }: { userId: string }): ReactNode {
+  return (
+    <ListView
+      list={useRatings(userId)}
+      empty={<Text color="muted">Reviews appear after a completed sale or trade.</Text>}
+    >
+      {(ratings) => (
+        <RowGroup>
+          {ratings.map((rating) => (
+            <RatingRow key={rating.id} rating={rating} />
+          ))}
+        </RowGroup>
+      )}
+    </ListView>
+  );
+}

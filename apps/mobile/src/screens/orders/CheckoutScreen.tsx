@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/Screen';
+import { ListingView } from '@/features/listings/ListingView';
+import { AddressGate } from '@/features/marketplace/AddressForm';
+import { CheckoutSummary } from '@/features/orders/CheckoutSummary';
+import type { ScreenProps } from '@/lib/routes';
+
+export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
+  return (
+    <Screen title="Checkout">
+      <AddressGate>
+        <ListingView listingId={route.params.listingId}>
+          {(listing) => <CheckoutSummary listing={listing} />}
+        </ListingView>
+      </AddressGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useOrder } from '@/api/orders';
+import { useUser } from '@/auth/SessionContext';
+import { DocumentView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { getOrderKindLabel } from '@/features/orders/OrderList';
+import { OrderPage } from '@/features/orders/OrderPage';
+import type { ScreenProps } from '@/lib/routes';
+
+export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
+  const query = useOrder(route.params.orderId);
+  const userId = useUser().id;
+  return (
+    <Screen title={query.data ? getOrderKindLabel(query.data, userId) : 'Order'}>
+      <DocumentView query={query} missingMessage="We can't find this order.">
+        {(order) => <OrderPage order={order} />}
+      </DocumentView>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Hash from 'lucide-react-native/icons/hash';
+import Package from 'lucide-react-native/icons/package';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useCallable } from '@/api/useCallable';
+import { Banner } from '@/components/Banner';
+import { RowGroup } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { PromptButtons } from '@/components/PromptButtons';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import type { ScreenProps } from '@/lib/routes';
+import { useSignOut } from '@/auth/useSignIn';
+
+const CONSEQUENCES = [
+  {
+    icon: Trash,
+    title: 'Removed',
+    text: 'Your items, armies, photos, listings, offers, messages, address and profile.',
+  },
+  {
+    icon: EyeOff,
+    title: 'Made anonymous',
+    text: 'Ratings and finished orders, which the other collector keeps.',
+  },
+  {
+    icon: Hash,
+    title: 'Kept',
+    text: "A one-way code made from your Google account, with this month's scan count and any suspension. It holds no name or email.",
+  },
+];
+
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
+  const signOut = useSignOut();
+  const deleteAccount = useCallable('deleteAccount', {
+    onSuccess: (response) => response.openOrders.length === 0 && signOut(),
+  });
+  const openOrders = deleteAccount.data?.openOrders ?? [];
+  const prompt = {
+    title: 'Delete everything?',
+    message: "Your account and your Hoard are removed from every device. This can't be undone.",
+    confirmLabel: 'Delete everything',
+    isDestructive: true,
+    onConfirm: () => deleteAccount.mutateAsync({}),
+  };
+
+  return (
+    <Screen title="Delete my data">
+      <ScrollBody
+        footer={
+          <PromptButtons buttons={[{ label: 'Delete my data', variant: 'danger', prompt }]} />
+        }
+      >
+        {openOrders.length > 0 && (
+          <Section title="Open orders">
+            <Banner
+              tone="danger"
+              message="Nothing was deleted. These orders have to finish first."
+            />
+            <RowGroup>
+              {openOrders.map(({ id, title }) => (
+                <ListRow
+                  key={id}
+                  icon={Package}
+                  title={title}
+                  onPress={() => navigation.navigate('Order', { orderId: id })}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+        )}
+        <RowGroup>
+          {CONSEQUENCES.map(({ icon, title, text }) => (
+            <ListRow key={title} icon={icon} title={title}>
+              <Text variant="small" color="muted">
+                {text}
+              </Text>
+            </ListRow>
+          ))}
+        </RowGroup>
+        <Banner
+          tone="warning"
+          message="This doesn't cancel Premium. Cancel a subscription in your app store."
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
