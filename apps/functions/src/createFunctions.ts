@@ -6,6 +6,7 @@ import { copyDisplayName } from './account/copyDisplayName';
 import { callableHandlers } from './callableHandlers';
 import type { ServerDependencies } from './dependencies';
 import { handleMediaRequest } from './media/handleMediaRequest';
+import { applySuspension } from './moderation/applySuspension';
 import { refreshListingVisibility } from './moderation/refreshListingVisibility';
 import { markOfferUnread } from './offers/unreadState';
 import { processDeadlines } from './processDeadlines';
@@ -44,8 +45,11 @@ export function createFunctions(dependencies: ServerDependencies): Record<string
     onUserUpdated: onDocumentUpdated(
       { document: 'users/{userId}', retry: true },
       async ({ data, params }) => {
-        if (data?.before.get('displayName') === data?.after.get('displayName')) return;
-        await copyDisplayName(dependencies.firestore, params.userId);
+        const hasChanged = (field: string): boolean =>
+          data?.before.get(field) !== data?.after.get(field);
+        if (hasChanged('displayName')) await copyDisplayName(dependencies.firestore, params.userId);
+        if (hasChanged('country'))
+          await applySuspension(await createServerContext(dependencies), params.userId);
       },
     ),
 

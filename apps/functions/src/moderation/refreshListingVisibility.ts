@@ -4,10 +4,11 @@ import type { ServerContext } from '../runtime/context';
 import { findDocument } from '../runtime/documents';
 import { runUnitOfWork } from '../runtime/unitOfWork';
 import { readOpenReports } from './reports';
+import { canUseMarketplace } from '@shelfwyrm/logic';
 
 const HIDING_REPORT_COUNT = 3;
 
-/** Recomputes `isHidden` from the listing's open user reports and its seller's suspension. */
+/** Recomputes `isHidden` from the listing's open user reports and whether its seller can sell. */
 export function refreshListingVisibility(context: ServerContext, listingId: string): Promise<void> {
   return runUnitOfWork(context, async (work) => {
     const listing = await findDocument(
@@ -21,7 +22,8 @@ export function refreshListingVisibility(context: ServerContext, listingId: stri
     );
     const reports = await readOpenReports(work, { targetType: 'listing', targetId: listingId });
     const userReportCount = reports.filter((report) => report.source === 'user').length;
-    const isHidden = (seller?.suspended ?? true) || userReportCount >= HIDING_REPORT_COUNT;
+    const canSell = seller !== undefined && !seller.suspended && canUseMarketplace(seller);
+    const isHidden = !canSell || userReportCount >= HIDING_REPORT_COUNT;
     if (isHidden !== listing.isHidden) updateListing(work, listingId, { isHidden });
   });
 }

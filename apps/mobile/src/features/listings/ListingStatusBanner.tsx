@@ -49,7 +49,7 @@ export function ListingStatusBanner({ listing }: { listing: Listing }): ReactNod
     listing.isHidden && (
       <Banner
         tone="warning"
-        message="This listing is hidden from Discover until a moderator reviews it."
+        message="This listing is hidden from Discover. It's waiting for a moderator, or its seller can't sell right now."
       />
     )
   );

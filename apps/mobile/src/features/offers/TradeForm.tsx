@@ -79,7 +79,12 @@ export function TradeForm({ listing, onProposed }: TradeFormProps): ReactNode {
       }
     >
       <SnapshotList title="You get" items={listing.items} />
-      <ItemSelectionField label="You send" {...items} onChange={setItems} />
+      <ItemSelectionField
+        label="You send"
+        hint="The seller sees their photos and details, but not your notes or the price you paid."
+        {...items}
+        onChange={setItems}
+      />
       <ParcelField {...useFieldBinding(form.control, 'parcel')} />
       <TextField control={form.control} name="text" label="Note" placeholder="Optional" />
       <Banner message={TRADE_TERMS_NOTICE} />
