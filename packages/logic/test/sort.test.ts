@@ -32,6 +32,21 @@ describe('sortItems', () => {
     ];
     expect(sortNames(items, order)).toEqual(expectedNames);
   });
+
+  it('sorts by hue, then by name, with greys and a missing color last', () => {
+    const colorsByName = {
+      A: null,
+      B: '#808080',
+      C: '#0000FF',
+      D: '#00A000',
+      F: '#FF0000',
+      E: '#FF0000',
+    };
+    const items = Object.entries(colorsByName).map(([name, colorHex]) =>
+      createTestItem(name, { colorHex }),
+    );
+    expect(sortNames(items, 'hue')).toEqual(['E', 'F', 'D', 'C', 'B', 'A']);
+  });
 });
 
 describe('createIncrementalSort', () => {

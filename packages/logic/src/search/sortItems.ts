@@ -1,8 +1,9 @@
 import type { Item } from '@shelfwyrm/types';
+import { getHueSortKey } from '../color';
 import { tokenizeText } from '../text';
 import { createIncrementalSort } from './createIncrementalSort';
 
-export type ItemSortOrder = 'name' | 'brand' | 'recent' | 'quantity';
+export type ItemSortOrder = 'name' | 'brand' | 'recent' | 'quantity' | 'hue';
 
 const KEY_SEPARATOR = '\u0001';
 const MISSING_VALUE_KEY = '\uffff';
@@ -18,8 +19,13 @@ function createTextKey(text: string): string {
     );
 }
 
+/** `value` is a non-negative safe integer. */
+function createAscendingKey(value: number): string {
+  return String(value).padStart(16, '0');
+}
+
 function createDescendingKey(value: number): string {
-  return String(Number.MAX_SAFE_INTEGER - value).padStart(16, '0');
+  return createAscendingKey(Number.MAX_SAFE_INTEGER - value);
 }
 
 // Precomputed keys replace Intl.Collator, whose every comparison is a native call in Hermes.
@@ -36,11 +42,12 @@ const SORTS_BY_ORDER = {
   brand: createItemSort((item) => (item.brand ? createTextKey(item.brand) : MISSING_VALUE_KEY)),
   recent: createItemSort((item) => createDescendingKey(item.editedAt)),
   quantity: createItemSort((item) => createDescendingKey(item.quantity)),
+  hue: createItemSort((item) => createAscendingKey(getHueSortKey(item.colorHex))),
 };
 
 /**
  * Returns a sorted copy of `items`. `name` and `brand` ascend in natural order, with a missing
- * brand last; `recent` and `quantity` descend. Ties are broken by name, then by id.
+ * brand last; `hue` ascends; `recent` and `quantity` descend. Ties are broken by name, then by id.
  */
 export function sortItems(items: readonly Item[], order: ItemSortOrder): Item[] {
   return SORTS_BY_ORDER[order](items);
