@@ -23,8 +23,15 @@ export function countUsedCells(cells: readonly string[]): number {
   return cellCount;
 }
 
-/** Returns the non-blank rows of `csvText`. Papa Parse detects the delimiter if it is omitted. */
-export function parseCsvRows(csvText: string, delimiter?: string): CsvRow[] {
+/**
+ * Returns the first `maxRowCount` non-blank rows of `csvText`. Papa Parse detects the delimiter if
+ * it is omitted.
+ */
+export function parseCsvRows(
+  csvText: string,
+  delimiter?: string,
+  maxRowCount = Infinity,
+): CsvRow[] {
   const rows: CsvRow[] = [];
   let lineNumber = 1;
   let incompleteRowLength = 0;
@@ -41,10 +48,11 @@ export function parseCsvRows(csvText: string, delimiter?: string): CsvRow[] {
       }
       incompleteRowLength += CHUNK_LENGTH;
     },
-    step: ({ data: cells, errors }) => {
+    step: ({ data: cells, errors }, parser) => {
       incompleteRowLength = 0;
       const syntaxError = errors.find(({ type }) => type === 'Quotes')?.message ?? null;
       if (syntaxError || countUsedCells(cells) > 0) rows.push({ cells, lineNumber, syntaxError });
+      if (rows.length >= maxRowCount) parser.abort();
       lineNumber += 1;
       for (const cell of cells) {
         if (cell.includes('\n')) lineNumber += cell.split('\n').length - 1;

@@ -11,6 +11,28 @@ export interface CsvTable {
   rows: CsvRow[];
 }
 
+export interface CsvSample {
+  delimiter: string | undefined;
+  rows: CsvRow[];
+}
+
+/** Parses the rows that can hold the header, once for each supported delimiter. */
+export function parseCsvSamples(csvText: string): CsvSample[] {
+  return DELIMITERS.map((delimiter) => ({
+    delimiter,
+    rows: parseCsvRows(csvText.slice(0, HEADER_SEARCH_LENGTH), delimiter, HEADER_SEARCH_ROW_COUNT),
+  }));
+}
+
+/** Returns the `rows` below `header`, except repetitions of it. */
+export function selectDataRows<Row extends CsvRow>(rows: readonly Row[], header: CsvRow): Row[] {
+  return rows.filter(
+    ({ cells, lineNumber, syntaxError }) =>
+      lineNumber > header.lineNumber &&
+      (syntaxError !== null || cells.some((cell, index) => cell !== header.cells[index])),
+  );
+}
+
 /**
  * Parses `csvText` with the delimiter that yields the earliest, then the widest, row that
  * `isHeaderRow` accepts. Returns `null` if it accepts none of the first 50 non-blank rows.
@@ -19,22 +41,17 @@ export function parseCsvTable(
   csvText: string,
   isHeaderRow: (cells: readonly string[]) => boolean,
 ): CsvTable | null {
-  const [bestCandidate] = DELIMITERS.flatMap((delimiter) => {
-    const header = parseCsvRows(csvText.slice(0, HEADER_SEARCH_LENGTH), delimiter)
-      .slice(0, HEADER_SEARCH_ROW_COUNT)
-      .find(({ cells, syntaxError }) => !syntaxError && isHeaderRow(cells));
-    return header ? [{ delimiter, header }] : [];
-  }).sort(
-    ({ header: first }, { header: second }) =>
-      first.lineNumber - second.lineNumber || second.cells.length - first.cells.length,
-  );
+  const [bestCandidate] = parseCsvSamples(csvText)
+    .flatMap(({ delimiter, rows }) => {
+      const header = rows.find(({ cells, syntaxError }) => !syntaxError && isHeaderRow(cells));
+      return header ? [{ delimiter, header }] : [];
+    })
+    .sort(
+      ({ header: first }, { header: second }) =>
+        first.lineNumber - second.lineNumber || second.cells.length - first.cells.length,
+    );
   if (!bestCandidate) return null;
 
   const { delimiter, header } = bestCandidate;
-  const rows = parseCsvRows(csvText, delimiter).filter(
-    ({ cells, lineNumber, syntaxError }) =>
-      lineNumber > header.lineNumber &&
-      (syntaxError !== null || cells.some((cell, index) => cell !== header.cells[index])),
-  );
-  return { header, rows };
+  return { header, rows: selectDataRows(parseCsvRows(csvText, delimiter), header) };
 }

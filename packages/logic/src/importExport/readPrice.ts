@@ -1,0 +1,64 @@
+import type { ItemContent } from '@shelfwyrm/types';
+import { getOrCreate } from '../getOrCreate';
+import { getMinorUnitDigits } from '../money';
+import type { DecimalSeparator } from './importTypes';
+import {
+  extractCurrencyText,
+  parseCurrency,
+  parseHeaderCurrency,
+  parsePriceAmount,
+} from './parsePrice';
+import type { RowReader } from './RowReader';
+import type { MappedColumn } from './TableReader';
+
+/** In minor units. Smaller differences are floating-point error. */
+const ROUNDING_TOLERANCE = 0.001;
+const currencyCodesByColumn = new WeakMap<MappedColumn, string>();
+
+/** `1,500` and `1.500` are both 1500 in JPY, and `1.500` is 1.5 in KWD. */
+function getImpliedSeparator(text: string, digitCount: number): DecimalSeparator | undefined {
+  if (digitCount === 0) return text.includes(',') ? '.' : ',';
+  return digitCount === 3 && text.includes('.') ? '.' : undefined;
+}
+
+/** The currency comes from the cell, the currency column, the header or the options, in that order. */
+export function readPrice(
+  reader: RowReader,
+  quantity: number | undefined,
+): Partial<Pick<ItemContent, 'pricePaidCents' | 'currencyCode'>> {
+  const optionCode = reader.table.options.currencyCode;
+  const field = reader.getValueText('unitPrice') ? 'unitPrice' : 'totalPrice';
+  const text = reader.getValueText(field);
+  const [column] = reader.table.getColumns(field);
+  const readCurrencyCode = (): string | undefined =>
+    reader.readValue(
+      'currencyCode',
+      (code) => parseCurrency(code, optionCode),
+      'a currency code like USD',
+    );
+  if (!text || !column) return reader.getText('id') ? { currencyCode: readCurrencyCode() } : {};
+
+  const defaultCode =
+    readCurrencyCode() ??
+    getOrCreate(
+      currencyCodesByColumn,
+      column,
+      ({ header }) => parseHeaderCurrency(header, optionCode) ?? optionCode,
+    );
+  const currencyText = extractCurrencyText(text);
+  const currencyCode = currencyText ? parseCurrency(currencyText, defaultCode) : defaultCode;
+  if (!currencyCode) return reader.rejectCell(field, 'a price like 19.99 or 19.99 USD') ?? {};
+
+  const digitCount = getMinorUnitDigits(currencyCode);
+  const amount = reader.readNumber(field, parsePriceAmount, getImpliedSeparator(text, digitCount));
+  if (amount === undefined) return {};
+  const minorUnits = (amount * 10 ** digitCount) / (field === 'totalPrice' ? quantity || 1 : 1);
+  const pricePaidCents = Math.round(minorUnits);
+  if (Math.abs(pricePaidCents - minorUnits) > ROUNDING_TOLERANCE) {
+    reader.addNotice(
+      field,
+      `was rounded to ${(pricePaidCents / 10 ** digitCount).toFixed(digitCount)} ${currencyCode} each.`,
+    );
+  }
+  return { pricePaidCents, currencyCode };
+}
