@@ -6,6 +6,22 @@ import type { TableReader } from './TableReader';
 import { isMissingValue } from './valueSynonyms';
 
 const MAX_QUOTED_LENGTH = 80;
+/** An invalid value in one of these fields is moved to the notes; in any other it rejects the row. */
+const DETAIL_FIELDS: readonly ImportField[] = [
+  'category',
+  'condition',
+  'paintingStage',
+  'unassembled',
+  'assembled',
+  'primed',
+  'painted',
+  'source',
+  'colorHex',
+  'openedOn',
+  'unitPrice',
+  'totalPrice',
+  'currencyCode',
+];
 const AMBIGUITY_QUESTIONS = {
   dateOrder: 'Does the month or the day come first?',
   decimalSeparator: 'Does this file write decimals with a point or a comma?',
@@ -55,32 +71,21 @@ export class RowReader {
     this.rejection ??= this.createNote(field, reason);
   }
 
-  rejectCell(field: ImportField, expectation: string): undefined {
-    return this.rejectRow(field, `${this.describeCell(field)} isn’t ${expectation}.`);
+  reportInvalidCell(field: ImportField, expectation: string): undefined {
+    if (!DETAIL_FIELDS.includes(field)) {
+      return this.rejectRow(field, `${this.describeCell(field)} isn’t ${expectation}.`);
+    }
+    this.unrecognizedValues.push(`${IMPORT_FIELD_LABELS[field]}: ${this.getText(field)}`);
+    this.addNotice(field, `isn’t ${expectation}, so it was kept in the notes instead.`);
   }
 
-  /** Rejects the row if `parseValue` fails. */
   readValue<Value>(
     field: ImportField,
     parseValue: (text: string) => Value | undefined,
-    expectation: string,
+    expectation = 'one of Shelfwyrm’s choices',
   ): Value | undefined {
     const text = this.getValueText(field);
-    return text ? (parseValue(text) ?? this.rejectCell(field, expectation)) : undefined;
-  }
-
-  /** Keeps the text in the notes if `parseValue` fails. */
-  readTerm<Value>(
-    field: ImportField,
-    parseValue: (text: string) => Value | undefined,
-  ): Value | undefined {
-    const text = this.getValueText(field);
-    const value = text ? parseValue(text) : undefined;
-    if (text && value === undefined) {
-      this.unrecognizedValues.push(`${IMPORT_FIELD_LABELS[field]}: ${text}`);
-      this.addNotice(field, 'isn’t one of Shelfwyrm’s choices, so it was kept in the notes.');
-    }
-    return value;
+    return text ? (parseValue(text) ?? this.reportInvalidCell(field, expectation)) : undefined;
   }
 
   /** `impliedSeparator` decides a value such as `1.500` in preference to the column's format. */
@@ -94,7 +99,7 @@ export class RowReader {
     const pointValue = parseNumber(text, '.');
     const commaValue = parseNumber(text, ',');
     if (pointValue === undefined || commaValue === undefined || pointValue === commaValue) {
-      return pointValue ?? commaValue ?? this.rejectCell(field, 'a number of 0 or more');
+      return pointValue ?? commaValue ?? this.reportInvalidCell(field, 'a number of 0 or more');
     }
     const separator = impliedSeparator ?? this.table.getDecimalSeparator(field);
     return separator ? parseNumber(text, separator) : this.addAmbiguity(field, 'decimalSeparator');
@@ -118,7 +123,9 @@ export class RowReader {
     if (monthFirstDate && dayFirstDate && monthFirstDate !== dayFirstDate) {
       return this.addAmbiguity(field, 'dateOrder');
     }
-    return monthFirstDate ?? dayFirstDate ?? this.rejectCell(field, 'a date like 2026-03-08');
+    return (
+      monthFirstDate ?? dayFirstDate ?? this.reportInvalidCell(field, 'a date like 2026-03-08')
+    );
   }
 
   private addAmbiguity(field: ImportField, option: ImportAmbiguity['option']): undefined {

@@ -26,7 +26,7 @@ function validateContent(
   content: ItemContent,
 ): ItemContent | undefined {
   if (armyName.length > LIMITS.nameLength) {
-    return reader.rejectCell('army', `${LIMITS.nameLength} characters or fewer`);
+    return reader.reportInvalidCell('army', `${LIMITS.nameLength} characters or fewer`);
   }
   const { data, error } = itemContentSchema.safeParse(content);
   const issue = error?.issues[0];

@@ -37,7 +37,8 @@ function readFlag(reader: RowReader, field: ImportField): boolean | undefined {
   let flag: boolean | undefined;
   for (const { index } of reader.table.getColumns(field)) {
     const text = decodeCellText(reader.row.cells[index]);
-    if (!isMissingValue(text)) flag ||= parseFlag(text) ?? reader.rejectCell(field, 'yes or no');
+    if (!isMissingValue(text))
+      flag ||= parseFlag(text) ?? reader.reportInvalidCell(field, 'yes or no');
   }
   return flag;
 }

@@ -38,8 +38,12 @@ export function readPrice(
     );
   if (!text || !column) return reader.getText('id') ? { currencyCode: readCurrencyCode() } : {};
 
+  const columnCode = readCurrencyCode();
+  if (!columnCode && reader.getValueText('currencyCode')) {
+    return reader.reportInvalidCell(field, 'in a known currency') ?? {};
+  }
   const defaultCode =
-    readCurrencyCode() ??
+    columnCode ??
     getOrCreate(
       currencyCodesByColumn,
       column,
@@ -47,7 +51,8 @@ export function readPrice(
     );
   const currencyText = extractCurrencyText(text);
   const currencyCode = currencyText ? parseCurrency(currencyText, defaultCode) : defaultCode;
-  if (!currencyCode) return reader.rejectCell(field, 'a price like 19.99 or 19.99 USD') ?? {};
+  if (!currencyCode)
+    return reader.reportInvalidCell(field, 'a price like 19.99 or 19.99 USD') ?? {};
 
   const digitCount = getMinorUnitDigits(currencyCode);
   const amount = reader.readNumber(field, parsePriceAmount, getImpliedSeparator(text, digitCount));

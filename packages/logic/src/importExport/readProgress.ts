@@ -51,7 +51,7 @@ export function readProgress(
   reader: RowReader,
   quantity: number | undefined,
 ): PaintingProgress | undefined {
-  let commonStage = reader.readTerm('paintingStage', parsePaintingStage);
+  let commonStage = reader.readValue('paintingStage', parsePaintingStage);
   let counts: StageCounts | undefined;
   for (const stage of STAGES) {
     const text = reader.getValueText(stage);
@@ -64,7 +64,7 @@ export function readProgress(
       else
         commonStage = isComplete
           ? stage
-          : (reader.readTerm(stage, parsePaintingStage) ?? commonStage);
+          : (reader.readValue(stage, parsePaintingStage) ?? commonStage);
     }
   }
   if (!counts) return commonStage;
