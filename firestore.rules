@@ -45,10 +45,6 @@ service cloud.firestore {
       return isText(value, maxLength) && value.matches('(?s)\\s*\\S.*');
     }
 
-    function isOptionalName(value) {
-      return value == null || isText(value, 300);
-    }
-
     function isCount(value, maxValue) {
       return value is int && value >= 0 && value <= maxValue;
     }
@@ -165,17 +161,17 @@ service cloud.firestore {
       return item.size() == 33
         && item.category in ['paint', 'miniature', 'board_game', 'puzzle', 'book', 'tool', 'accessory']
         && isRequiredText(item.name, 300)
-        && isOptionalName(item.brand)
-        && isOptionalName(item.line)
-        && isOptionalName(item.colorName)
-        && isOptionalName(item.capacity)
-        && isOptionalName(item.edition)
-        && isOptionalName(item.system)
-        && isOptionalName(item.publisher)
-        && isOptionalName(item.faction)
-        && isOptionalName(item.productCode)
-        && isOptionalName(item.barcode)
-        && isOptionalName(item.storageLocation)
+        && (item.brand == null || isText(item.brand, 300))
+        && (item.line == null || isText(item.line, 300))
+        && (item.colorName == null || isText(item.colorName, 300))
+        && (item.capacity == null || isText(item.capacity, 300))
+        && (item.edition == null || isText(item.edition, 300))
+        && (item.system == null || isText(item.system, 300))
+        && (item.publisher == null || isText(item.publisher, 300))
+        && (item.faction == null || isText(item.faction, 300))
+        && (item.productCode == null || isText(item.productCode, 300))
+        && (item.barcode == null || isText(item.barcode, 300))
+        && (item.storageLocation == null || isText(item.storageLocation, 300))
         && (item.colorHex == null || item.colorHex.matches('#[0-9A-Fa-f]{6}'))
         && (item.armyId == null || isId(item.armyId))
         && isCount(item.quantity, 1000000)
@@ -211,7 +207,7 @@ service cloud.firestore {
     function hasArmyContent(army) {
       return hasExactKeys(army, ['name', 'faction', 'id', 'ownerId', 'editedAt', 'deletedAt', 'updatedAt'])
         && isRequiredText(army.name, 300)
-        && isOptionalName(army.faction);
+        && (army.faction == null || isText(army.faction, 300));
     }
 
     match /users/{userId}/items/{itemId} {
