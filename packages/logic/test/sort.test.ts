@@ -51,9 +51,13 @@ describe('sortItems', () => {
 
 describe('createIncrementalSort', () => {
   it('equals a full sort for any sequence of overlapping inputs', () => {
-    const values = Array.from({ length: 20 }, (_, index) => ({ key: String(index % 15) }));
+    const values = Array.from({ length: 400 }, (_, index) => ({ key: String(index % 300) }));
+    const inputArbitrary = fc.oneof(
+      fc.shuffledSubarray(values),
+      fc.subarray(values, { minLength: 397 }),
+    );
     fc.assert(
-      fc.property(fc.array(fc.array(fc.constantFrom(...values), { maxLength: 30 })), (inputs) => {
+      fc.property(fc.array(inputArbitrary), (inputs) => {
         const sortValues = createIncrementalSort(({ key }) => key);
         for (const input of inputs) {
           expect(sortValues(input).map(({ key }) => key)).toEqual(

@@ -1,11 +1,33 @@
-import { createCachedMapper } from './createCachedMapper';
+import { getOrCreate } from '../getOrCreate';
 
-interface SortEntry<Value> {
-  value: Value;
-  key: string;
-  /** The index in the sorted output of `generation`. */
-  rank: number;
-  generation: number;
+/** Each splice moves the rest of the array, so more changes than this are applied by one sort. */
+const MAX_SPLICE_COUNT = 200;
+
+interface ArrayChanges<Value> {
+  removedValues: Value[];
+  addedValues: Value[];
+}
+
+/** Skips the common suffix and compares the rest by index. A value that moved is in both lists. */
+function diffArrays<Value extends object>(
+  previous: readonly Value[],
+  next: readonly Value[],
+): ArrayChanges<Value> {
+  let previousEnd = previous.length;
+  let nextEnd = next.length;
+  while (previousEnd > 0 && nextEnd > 0 && previous[previousEnd - 1] === next[nextEnd - 1]) {
+    previousEnd -= 1;
+    nextEnd -= 1;
+  }
+  const changes: ArrayChanges<Value> = { removedValues: [], addedValues: [] };
+  for (let index = 0; index < previousEnd || index < nextEnd; index += 1) {
+    const previousValue = index < previousEnd ? previous[index] : undefined;
+    const nextValue = index < nextEnd ? next[index] : undefined;
+    if (previousValue === nextValue) continue;
+    if (previousValue) changes.removedValues.push(previousValue);
+    if (nextValue) changes.addedValues.push(nextValue);
+  }
+  return changes;
 }
 
 function compareKeys(left: { key: string }, right: { key: string }): number {
@@ -13,68 +35,48 @@ function compareKeys(left: { key: string }, right: { key: string }): number {
   return left.key === right.key ? 0 : 1;
 }
 
-/** Returns the first index from `startIndex` whose key is greater than `key`. */
-function findUpperBound(entries: { key: string }[], key: string, startIndex: number): number {
-  let low = startIndex;
-  let high = entries.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if ((entries[middle]?.key ?? '') <= key) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-function mergeSorted<Entry extends { key: string }>(entries: Entry[], additions: Entry[]): Entry[] {
-  if (entries.length === 0) return additions;
-  const merged: Entry[] = [];
-  let startIndex = 0;
-  for (const addition of additions) {
-    const endIndex = findUpperBound(entries, addition.key, startIndex);
-    for (const entry of entries.slice(startIndex, endIndex)) merged.push(entry);
-    merged.push(addition);
-    startIndex = endIndex;
-  }
-  return merged.concat(entries.slice(startIndex));
-}
-
 /**
- * Creates a sort of immutable objects by the code units of `createKey(value)`. Ranks are cached by
- * object identity, so a repeated call compares only the values that the previous one lacked.
+ * Creates a sort of distinct immutable objects by the code units of `createKey(value)`. A small
+ * change is spliced into the previous result, so unchanged values are compared only by identity.
  */
 export function createIncrementalSort<Value extends object>(
   createKey: (value: Value) => string,
 ): (values: readonly Value[]) => Value[] {
-  const getEntries = createCachedMapper((value: Value): SortEntry<Value> => ({
-    value,
-    key: createKey(value),
-    rank: 0,
-    generation: -1,
-  }));
-  let generation = 0;
-  let rankCount = 0;
+  const keysByValue = new WeakMap<Value, string>();
+  const getKey = (value: Value): string => getOrCreate(keysByValue, value, createKey);
+  let lastValues: readonly Value[] = [];
+  let sortedValues: Value[] = [];
+
+  function insertValue(value: Value): void {
+    const key = getKey(value);
+    let low = 0;
+    let high = sortedValues.length;
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if (getKey(sortedValues[middle] ?? value) <= key) low = middle + 1;
+      else high = middle;
+    }
+    sortedValues.splice(low, 0, value);
+  }
+
+  function sortAllValues(values: readonly Value[]): Value[] {
+    return values
+      .map((value) => ({ value, key: getKey(value) }))
+      .sort(compareKeys)
+      .map((entry) => entry.value);
+  }
 
   return (values) => {
-    const entriesByRank = new Array<SortEntry<Value> | null>(rankCount).fill(null);
-    const unrankedEntries: SortEntry<Value>[] = [];
-    for (const entry of getEntries(values)) {
-      if (entry.generation === generation && entriesByRank[entry.rank] === null) {
-        entriesByRank[entry.rank] = entry;
-      } else {
-        unrankedEntries.push(entry);
-      }
+    const changes = diffArrays(lastValues, values);
+    const removedValues = new Set(changes.removedValues);
+    const addedValues = changes.addedValues.filter((value) => !removedValues.delete(value));
+    if (removedValues.size + addedValues.length > MAX_SPLICE_COUNT) {
+      sortedValues = sortAllValues(values);
+    } else {
+      for (const value of removedValues) sortedValues.splice(sortedValues.indexOf(value), 1);
+      addedValues.forEach(insertValue);
     }
-
-    const rankedEntries = entriesByRank.filter((entry) => entry !== null);
-    // A subset of the ranked values leaves the ranks of the others valid.
-    if (unrankedEntries.length === 0) return rankedEntries.map((entry) => entry.value);
-
-    generation += 1;
-    rankCount = values.length;
-    return mergeSorted(rankedEntries, unrankedEntries.sort(compareKeys)).map((entry, rank) => {
-      entry.rank = rank;
-      entry.generation = generation;
-      return entry.value;
-    });
+    lastValues = values.slice();
+    return sortedValues.slice();
   };
 }
