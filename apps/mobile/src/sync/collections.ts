@@ -23,6 +23,8 @@ export interface CollectionDefinition<Document extends SyncMetadata> {
   schema: z.ZodType<Document>;
   /** The photos that `document` references. A tombstone references none. */
   getPhotoKeys: (document: Document) => readonly string[];
+  /** The photos of a tombstone that the server wrote, which no device's delete releases. */
+  getOrphanPhotoKeys: (document: Document) => readonly string[];
   /** Adapts a denied edit to the server's copy; `null` when that copy does not explain the denial. */
   rebaseEdit: (local: Document, server: Document) => RebasedEdit<Document> | null;
 }
@@ -36,7 +38,12 @@ export function getLockViolation(next: Item, current: Item): ErrorCode | null {
   return current.tradeOfferId === null ? null : 'item_in_trade';
 }
 
-function applyServerFields(local: Item, server: Item): Item {
+export function isSaleTombstone(item: Item): boolean {
+  return item.deletedAt !== null && item.quantity === 0 && item.soldQuantity > 0;
+}
+
+/** Takes the server fields of `server`, and subtracts the units sold since `local` was read. */
+export function applyServerFields(local: Item, server: Item): Item {
   const fieldNames = itemServerFieldsSchema.keyof().options;
   if (fieldNames.every((fieldName) => local[fieldName] === server[fieldName])) return local;
   const newlySoldQuantity = Math.max(0, server.soldQuantity - local.soldQuantity);
@@ -63,6 +70,7 @@ export const ITEM_COLLECTION: CollectionDefinition<Item> = {
   name: 'items',
   schema: itemSchema,
   getPhotoKeys: (item) => (item.deletedAt === null ? item.photoKeys : []),
+  getOrphanPhotoKeys: (item) => (isSaleTombstone(item) ? item.photoKeys : []),
   rebaseEdit: rebaseItemEdit,
 };
 
@@ -70,5 +78,6 @@ export const ARMY_COLLECTION: CollectionDefinition<Army> = {
   name: 'armies',
   schema: armySchema,
   getPhotoKeys: () => [],
+  getOrphanPhotoKeys: () => [],
   rebaseEdit: () => null,
 };

@@ -1,4 +1,4 @@
-import { AppError } from '@shelfwyrm/types';
+import { AppError, getErrorCode } from '@shelfwyrm/types';
 import { assertOnline } from '@/api/callableClient';
 import type { KeyValueStorage, NetworkMonitor } from '@/platform/types';
 import {
@@ -10,6 +10,7 @@ import {
 import { openConnection, type Connection } from './connection';
 import { createInventoryStore, createProblemActions } from './inventoryStore';
 import { createLocalTable } from './localTable';
+import { createMutationJournal } from './mutationJournal';
 import { createMutations } from './mutations';
 import type { PhotoQueue } from './photos/types';
 import type { Remote } from './remote';
@@ -46,7 +47,7 @@ export function createInventoryEngine({
   const items = createCollection(ITEM_COLLECTION);
   const armies = createCollection(ARMY_COLLECTION);
   const tables = [items.table, armies.table];
-  const mutations = createMutations(userId, items, armies);
+  const mutations = createMutations(userId, items, armies, createMutationJournal(userId, storage));
   /** Orders `start`, `stop` and mutations, so callers need not await one before the next. */
   const runSerially = createSerialQueue();
   let isStarted = false;
@@ -62,7 +63,7 @@ export function createInventoryEngine({
       remoteCollection: remote.getCollection(definition.name),
       getServerTime: remote.getServerTime,
       getDeviceTime,
-      releasePhotos: photos.releasePhotos,
+      photos,
       reportProblem,
       clearProblems,
     };
@@ -113,6 +114,11 @@ export function createInventoryEngine({
       store.setState({ loadStatus: 'failed' });
       return;
     }
+    // A full device must not prevent reading the inventory.
+    await mutations.recoverInterruptedMutation().catch((error: unknown) => {
+      const code = getErrorCode(error);
+      reportProblem({ id: code, name: '', code });
+    });
     isStarted = true;
     publishState();
     unsubscribeFromNetwork = network.subscribe(resetConnections);

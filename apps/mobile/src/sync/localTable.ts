@@ -23,7 +23,7 @@ export interface LocalTable<Document extends SyncMetadata> {
   getPendingRows: () => Row<Document>[];
   getSnapshot: () => TableSnapshot<Document>;
   /** Calls `computeRows` after every earlier write has finished, and stores the rows it returns. */
-  updateRows: (computeRows: () => readonly Row<Document>[]) => Promise<void>;
+  updateRows: (computeRows: () => Row<Document>[] | Promise<Row<Document>[]>) => Promise<void>;
   saveCheckpoint: (checkpoint: number) => Promise<void>;
   /** Brings the snapshot up to date. Call it at the end of a series of writes. */
   publishSnapshot: () => void;
@@ -120,7 +120,9 @@ export function createLocalTable<Document extends SyncMetadata>({
 
     updateRows: (computeRows) =>
       runSerially(async () => {
-        const rows = computeRows().filter((row) => row !== chunkStorage.getRow(row.document.id));
+        const rows = (await computeRows()).filter(
+          (row) => row !== chunkStorage.getRow(row.document.id),
+        );
         await chunkStorage.writeRows(rows).catch(throwWriteError);
         trackRows(rows);
         if (unpublishedDocuments.size > snapshot.documents.size * PUBLISH_FRACTION)

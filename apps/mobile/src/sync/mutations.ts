@@ -10,17 +10,32 @@ import {
   type SyncMetadata,
 } from '@shelfwyrm/types';
 import { z } from 'zod';
-import { getLockViolation, type SyncDocument } from './collections';
+import {
+  applyServerFields,
+  getLockViolation,
+  isSaleTombstone,
+  type SyncDocument,
+} from './collections';
+import { createDeleteEntries, type JournalEntry, type MutationJournal } from './mutationJournal';
 import { createPendingRow } from './rows';
 import type { CollectionContext } from './syncContext';
-import type { Inventory } from './types';
+import type { Inventory, ItemDraft, SyncProblem } from './types';
 
 const SURROGATE_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 
 const itemDraftSchema = itemContentSchema.extend({ id: idSchema });
 const armyDraftSchema = armyContentSchema.extend({ id: idSchema });
 
-type Mutations = Pick<Inventory, 'saveItems' | 'deleteItems' | 'saveArmies' | 'deleteArmies'>;
+const INTERRUPTED_SAVE_PROBLEM: SyncProblem = {
+  id: 'save_interrupted',
+  name: '',
+  code: 'internal',
+};
+
+type Mutations = Pick<Inventory, 'saveItems' | 'deleteItems' | 'saveArmies' | 'deleteArmies'> & {
+  /** Completes a bulk delete, or reports a bulk save, during which the process ended. */
+  recoverInterruptedMutation: () => Promise<void>;
+};
 
 /** Firestore stores UTF-8, which cannot encode an unpaired surrogate such as half of an emoji. */
 function replaceUnpairedSurrogates<Draft extends object>(draft: Draft): Draft {
@@ -76,6 +91,7 @@ export function createMutations(
   userId: string,
   items: CollectionContext<Item>,
   armies: CollectionContext<Army>,
+  journal: MutationJournal,
 ): Mutations {
   function buildMetadata(deviceTime: number): Omit<SyncMetadata, 'id'> {
     return { ownerId: userId, editedAt: deviceTime, deletedAt: null };
@@ -88,26 +104,47 @@ export function createMutations(
     return item;
   }
 
+  function buildItem(draft: ItemDraft, deviceTime: number): Item {
+    const content = parseDraft(itemDraftSchema, draft);
+    const storedItem = items.table.getRow(content.id)?.document;
+    // A draft derives from the snapshot, which lacks a sale stored by a push or pull in progress.
+    const publishedItem = items.table.getSnapshot().documents.get(content.id);
+    if (!publishedItem && storedItem && isSaleTombstone(storedItem)) {
+      throw new AppError('not_found', `Item is sold out: id=${content.id}`);
+    }
+    const { listedIn, tradeOfferId, soldQuantity } =
+      publishedItem ?? storedItem ?? INITIAL_ITEM_SERVER_FIELDS;
+    const item = {
+      ...content,
+      stageCounts: resizeStageCounts(content.stageCounts, content.quantity),
+      ...buildMetadata(deviceTime),
+      listedIn,
+      tradeOfferId,
+      soldQuantity,
+    };
+    return checkLock(storedItem ? applyServerFields(item, storedItem) : item);
+  }
+
+  async function recoverEntry(entry: JournalEntry): Promise<void> {
+    if (entry.type === 'save') return items.reportProblem(INTERRUPTED_SAVE_PROBLEM);
+    await saveDocuments(items, () =>
+      buildTombstones(items, entry.itemIds, entry.deviceTime).map(checkLock),
+    );
+  }
+
   return {
+    recoverInterruptedMutation: () => journal.recoverEntries(recoverEntry),
     saveItems: (drafts) =>
-      saveDocuments(items, (deviceTime) =>
-        drafts.map((draft) => {
-          const content = parseDraft(itemDraftSchema, draft);
-          const { listedIn, tradeOfferId, soldQuantity } =
-            items.table.getRow(content.id)?.document ?? INITIAL_ITEM_SERVER_FIELDS;
-          return checkLock({
-            ...content,
-            stageCounts: resizeStageCounts(content.stageCounts, content.quantity),
-            ...buildMetadata(deviceTime),
-            listedIn,
-            tradeOfferId,
-            soldQuantity,
-          });
-        }),
+      journal.runMutation(drafts.length > 1 ? [{ type: 'save' }] : [], () =>
+        saveDocuments(items, (deviceTime) => drafts.map((draft) => buildItem(draft, deviceTime))),
       ),
     deleteItems: (itemIds) =>
-      saveDocuments(items, (deviceTime) =>
-        buildTombstones(items, itemIds, deviceTime).map(checkLock),
+      journal.runMutation(
+        itemIds.length > 1 ? createDeleteEntries(itemIds, items.getDeviceTime()) : [],
+        () =>
+          saveDocuments(items, (deviceTime) =>
+            buildTombstones(items, itemIds, deviceTime).map(checkLock),
+          ),
       ),
     saveArmies: (drafts) =>
       saveDocuments(armies, (deviceTime) =>

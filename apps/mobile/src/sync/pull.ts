@@ -43,10 +43,17 @@ export async function storePulledDocuments<Document extends SyncDocument>(
   context: ConnectionContext<Document>,
   values: readonly unknown[],
 ): Promise<void> {
-  assertNotAborted(context.signal);
-  await context.table.updateRows(() =>
-    parseRemoteDocuments(context, values).map((document) => mergePulledDocument(context, document)),
-  );
+  const { table, definition, photos, signal } = context;
+  assertNotAborted(signal);
+  await table.updateRows(async () => {
+    const documents = parseRemoteDocuments(context, values);
+    // The release is durable before the tombstone, so an interruption repeats it.
+    const orphanKeys = documents.flatMap((document) =>
+      table.getRow(document.id)?.document.deletedAt ? [] : definition.getOrphanPhotoKeys(document),
+    );
+    if (orphanKeys.length > 0) await photos.releasePhotosAfterUpload(orphanKeys);
+    return documents.map((document) => mergePulledDocument(context, document));
+  });
 }
 
 /** Stores every change since the checkpoint. Resolves to the server time at which it began. */

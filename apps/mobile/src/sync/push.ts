@@ -1,20 +1,15 @@
 import { runConcurrently, splitIntoBatches } from './batches';
 import type { SyncDocument } from './collections';
 import { parseRemoteDocuments } from './pull';
+import { releaseUnreferencedPhotos } from './releaseUnreferencedPhotos';
 import { assertNotAborted } from './retryingTask';
-import { fixEditedAt, isSameDocument, type Row } from './rows';
+import { fixEditedAt, isSameDocument, type ResolvedRow, type Row } from './rows';
 import type { ConnectionContext } from './syncContext';
 
 const DOCUMENTS_PER_TRANSACTION = 200;
 const MAX_CONCURRENT_TRANSACTIONS = 4;
 /** At three bytes per character, a transaction stays under Firestore's 10 MiB request limit. */
 const MAX_TRANSACTION_LENGTH = 1_000_000;
-
-/** A pending row and the version that the server holds after the push. */
-interface ResolvedRow<Document extends SyncDocument> {
-  row: Row<Document>;
-  serverDocument: Document;
-}
 
 function isCurrentRow<Document extends SyncDocument>(
   { table }: ConnectionContext<Document>,
@@ -28,7 +23,7 @@ async function markRowsSynced<Document extends SyncDocument>(
   context: ConnectionContext<Document>,
   resolvedRows: readonly ResolvedRow<Document>[],
 ): Promise<void> {
-  const { table, definition, deferredDocuments } = context;
+  const { table, deferredDocuments } = context;
   const getCurrentRows = (): ResolvedRow<Document>[] =>
     resolvedRows
       .filter(({ row }) => isCurrentRow(context, row))
@@ -39,12 +34,7 @@ async function markRowsSynced<Document extends SyncDocument>(
         return { row, serverDocument: isSuperseded ? deferred : serverDocument };
       });
 
-  const releasedKeys = getCurrentRows().flatMap(({ row, serverDocument }) => {
-    const referencedKeys = definition.getPhotoKeys(serverDocument);
-    return row.pending?.droppedPhotoKeys.filter((key) => !referencedKeys.includes(key)) ?? [];
-  });
-  if (releasedKeys.length > 0) await context.releasePhotos(releasedKeys);
-
+  await releaseUnreferencedPhotos(context, getCurrentRows());
   assertNotAborted(context.signal);
   await table.updateRows(() =>
     getCurrentRows().map(({ row, serverDocument }) => ({

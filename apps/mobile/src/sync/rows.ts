@@ -1,6 +1,7 @@
 import { instantSchema, type SyncMetadata } from '@shelfwyrm/types';
 import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
+import { parseStoredValue } from './parseStoredValue';
 
 const pendingMutationSchema = z.object({
   /** The inputs to `editedAt`; `null` once the first push attempt has fixed it. */
@@ -17,6 +18,12 @@ export interface Row<Document extends SyncMetadata> {
   pending: z.infer<typeof pendingMutationSchema> | null;
 }
 
+/** A pending row and the version that the server holds after the push. */
+export interface ResolvedRow<Document extends SyncMetadata> {
+  row: Row<Document>;
+  serverDocument: Document;
+}
+
 /** Returns a parser for one serialized row. The parser returns `null` for a corrupt row. */
 export function createRowParser<Document extends SyncMetadata>(
   documentSchema: z.ZodType<Document>,
@@ -25,13 +32,7 @@ export function createRowParser<Document extends SyncMetadata>(
     document: documentSchema,
     pending: pendingMutationSchema.nullable(),
   });
-  return (line) => {
-    try {
-      return rowSchema.parse(JSON.parse(line));
-    } catch {
-      return null;
-    }
-  };
+  return (line) => parseStoredValue(rowSchema, line);
 }
 
 /** Creates the row for a local edit. Its `editedAt` is provisional until `fixEditedAt`. */

@@ -1,13 +1,14 @@
 import type { ErrorCode } from '@shelfwyrm/types';
 import type { CollectionDefinition, SyncDocument } from './collections';
 import type { LocalTable } from './localTable';
+import type { PhotoQueue } from './photos/types';
 import type { RemoteCollection } from './remote';
 import type { SyncProblem } from './types';
 
 export interface SyncServices {
   getDeviceTime: () => number;
   getServerTime: () => Promise<number>;
-  releasePhotos: (keys: readonly string[]) => Promise<void>;
+  photos: Pick<PhotoQueue, 'releasePhotos' | 'releasePhotosAfterUpload'>;
   reportProblem: (problem: SyncProblem) => void;
   clearProblems: (ids: readonly string[], code: ErrorCode) => void;
 }

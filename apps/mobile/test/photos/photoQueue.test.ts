@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@shelfwyrm/logic';
 import { AppError, LIMITS } from '@shelfwyrm/types';
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { createPhotoQueue } from '@/sync/photos/createPhotoQueue';
 import { SLOW_UPLOAD_DELAY_MS } from '../../../../dev/fakes/mediaFaults';
 import { createPhotoDevice, PHOTO_BYTES, PHOTO_URI } from './photoDevice';
 
@@ -113,7 +114,52 @@ describe('uploads', () => {
   });
 });
 
+describe('recovery at start', () => {
+  it('removes the file of a photo whose task was never written', async () => {
+    const device = createPhotoDevice();
+    vi.spyOn(device.storage, 'setMany').mockReturnValueOnce(new Promise(() => {}));
+    void createPhotoQueue({ ...device, userId: 'alice' }).addPhoto('item', PHOTO_URI);
+    await vi.advanceTimersByTimeAsync(0);
+    await device.startQueue('bob');
+    expect(device.storedFiles.size).toBe(1);
+    await device.startQueue();
+    expectNoLocalData(device);
+  });
+
+  it('removes a file that remained after its upload', async () => {
+    const { device, queue } = await startWithPhoto({ isOnline: false });
+    vi.spyOn(device.files, 'removeFile').mockRejectedValueOnce(new Error('EBUSY'));
+    device.network.setOnline(true);
+    await queue.flush();
+    await queue.stop();
+    expect(device.storedFiles.size).toBe(1);
+    await device.startQueue();
+    expectNoLocalData(device);
+  });
+
+  it('uploads a photo whose stored task is corrupt', async () => {
+    const { device, queue, key } = await startWithPhoto({ isOnline: false });
+    await queue.stop();
+    device.storedValues.set(`photos/v1/alice/${key}`, '{');
+    device.network.setOnline(true);
+    await (await device.startQueue()).flush();
+    expect(await device.server.get(key)).toEqual(PHOTO_BYTES);
+  });
+});
+
 describe('copies and releases', () => {
+  it('uploads a pending photo before its deferred release, also after a restart', async () => {
+    const { device, queue, key } = await startWithPhoto({ isOnline: false });
+    await queue.releasePhotosAfterUpload([key]);
+    await queue.stop();
+    await device.startQueue();
+    device.network.setOnline(true);
+    await vi.runAllTimersAsync();
+    expect(device.putSpy.mock.calls).toEqual([[key, PHOTO_BYTES]]);
+    await expectErrorCode(device.server.get(key), 'not_found');
+    expectNoLocalData(device);
+  });
+
   it('uploads the copy of a pending photo after the original is released', async () => {
     const { device, queue, key } = await startWithPhoto({ isOnline: false });
     const copyKey = await queue.copyPhoto('duplicate', key);

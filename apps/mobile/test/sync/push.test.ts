@@ -5,6 +5,8 @@ import { saveAndFlush, startDevice } from './support/startDevice';
 import { createDraft, createDrafts } from './support/testDevice';
 
 const PHOTO_KEYS = ['users/user-1/items/item-1/a', 'users/user-1/items/item-1/b'];
+const ADDED_PHOTO_KEY = 'users/user-1/items/item-1/c';
+const SOLD_OUT_FIELDS = { quantity: 0, soldQuantity: 20, deletedAt: 1 };
 
 /** Starts two devices that both hold one synced item. */
 async function startDevicePair() {
@@ -132,7 +134,61 @@ describe('push', () => {
   });
 });
 
+describe('sales', () => {
+  it('subtracts sold units from an edit made while the rebased write is in flight', async () => {
+    const { server, device, id } = await startDevicePair();
+    device.network.setOnline(false);
+    await device.inventory.saveItems(createDrafts(20));
+    await device.editItem(id, { notes: 'First' });
+    server.items.updateDocument(id, { quantity: 10, soldQuantity: 10 });
+    // A completed pull would publish the rebased row.
+    vi.spyOn(server.items, 'fetchFirstPage').mockReturnValue(new Promise(() => {}));
+    interceptNextResponse(server, () =>
+      interceptNextResponse(server, () => device.editItem(id, { notes: 'Second' })),
+    );
+    await device.reconnect();
+    expect(server.items.documents.get(id)).toMatchObject({ notes: 'Second', quantity: 10 });
+  });
+
+  it('rejects a draft that was read before the item sold out', async () => {
+    const { server, device, id } = await startDevicePair();
+    const draft = device.getItem(id);
+    server.items.updateDocument(id, SOLD_OUT_FIELDS);
+    await device.waitForState((state) => state.items.size === 0);
+    await expect(device.inventory.saveItems([draft])).rejects.toMatchObject({ code: 'not_found' });
+    expect(device.getItem(id)).toBeUndefined();
+  });
+});
+
 describe('photo release', () => {
+  it('releases the photos of a sold-out item once', async () => {
+    const { server, device, id } = await startDevicePair();
+    server.items.updateDocument(id, SOLD_OUT_FIELDS);
+    server.items.updateDocument(id, SOLD_OUT_FIELDS);
+    await saveAndFlush(device, [createDraft()]);
+    expect(device.releasedPhotoKeys).toEqual(PHOTO_KEYS);
+  });
+
+  it('releases a photo that was added offline to an item that sold out', async () => {
+    const { server, device, id } = await startDevicePair();
+    const photoKeys = [...PHOTO_KEYS, ADDED_PHOTO_KEY];
+    device.network.setOnline(false);
+    await device.editItem(id, { photoKeys });
+    server.items.updateDocument(id, SOLD_OUT_FIELDS);
+    await device.reconnect();
+    expect(new Set(device.releasedPhotoKeys)).toEqual(new Set(photoKeys));
+  });
+
+  it('releases a photo whose edit loses to a later write', async () => {
+    const { server, device, otherDevice, id } = await startDevicePair();
+    device.network.setOnline(false);
+    await device.editItem(id, { photoKeys: [...PHOTO_KEYS, ADDED_PHOTO_KEY] });
+    server.advanceTime(1_000);
+    await saveAndFlush(otherDevice, [otherDevice.getItem(id)]);
+    await device.reconnect();
+    expect(device.releasedPhotoKeys).toEqual([ADDED_PHOTO_KEY]);
+  });
+
   it('releases dropped keys after the server accepts the edit or delete', async () => {
     const { device, id } = await startDevicePair();
     device.network.setOnline(false);
@@ -161,7 +217,7 @@ describe('photo release', () => {
   it("restores the server's copy and releases nothing when a delete is refused", async () => {
     const { server, device, otherDevice, id } = await startDevicePair();
     device.network.setOnline(false);
-    const photoKeys = [...PHOTO_KEYS, 'users/user-1/items/item-1/c'];
+    const photoKeys = [...PHOTO_KEYS, ADDED_PHOTO_KEY];
     await saveAndFlush(otherDevice, [{ ...otherDevice.getItem(id), photoKeys }]);
     server.items.updateDocument(id, { listedIn: 'listing-1' });
     server.advanceTime(1_000);

@@ -78,6 +78,8 @@ describe('storage faults', () => {
     await device.inventory.saveItems([createDraft()]);
     const { setMany } = device.storage;
     vi.spyOn(device.storage, 'setMany')
+      // The first call writes the journal entry.
+      .mockImplementationOnce(setMany)
       .mockImplementationOnce(setMany)
       .mockRejectedValueOnce(new Error('Storage is full'));
     await expect(device.inventory.saveItems(createDrafts(4_100))).rejects.toMatchObject({

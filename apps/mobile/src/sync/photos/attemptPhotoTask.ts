@@ -57,6 +57,8 @@ export async function attemptPhotoTask(
 ): Promise<void> {
   const recordOutcome = (operation: () => void | Promise<void>): Promise<void> =>
     table.runExclusively(() => (isCurrent() ? operation() : undefined));
+  const finishTask = (operation: () => Promise<void>): Promise<void> =>
+    task.isReleased ? table.saveTasks([{ type: 'remove', key: task.key }]) : operation();
 
   try {
     await sendTask(task, table, mediaStore);
@@ -65,10 +67,10 @@ export async function attemptPhotoTask(
     const code = getErrorCode(error);
     await recordOutcome(() =>
       isPermanentFailure(task, code, lastFailure)
-        ? table.saveTasks([{ ...task, rejectionCode: code }])
+        ? finishTask(() => table.saveTasks([{ ...task, rejectionCode: code }]))
         : table.markFailed(task.key),
     );
     throw error;
   }
-  await recordOutcome(() => table.deleteTask(task));
+  await recordOutcome(() => finishTask(() => table.deleteTask(task)));
 }

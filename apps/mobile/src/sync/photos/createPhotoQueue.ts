@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { MediaStore } from '@/api/mediaStore';
 import type { FileStore, KeyValueStorage, NetworkMonitor } from '@/platform/types';
 import { createPhotoScheduler } from './photoScheduler';
+import type { PhotoTask } from './photoTask';
 import { createPhotoTaskTable } from './photoTaskTable';
 import type { PhotoQueue } from './types';
 
@@ -59,6 +60,12 @@ export function createPhotoQueue({
     return table.saveTasks([{ type: 'copy', key, sourceKey, createdAt: Date.now() }]);
   }
 
+  function createDeferredRelease(key: string): PhotoTask {
+    const task = table.tasks.get(key);
+    const isUploadPending = task && task.type !== 'remove' && !task.rejectionCode;
+    return isUploadPending ? { ...task, isReleased: true } : { type: 'remove', key };
+  }
+
   return {
     store: table.store,
 
@@ -77,6 +84,9 @@ export function createPhotoQueue({
 
     releasePhotos: (keys) =>
       updateTasks(() => table.saveTasks(keys.map((key) => ({ type: 'remove', key })))),
+
+    releasePhotosAfterUpload: (keys) =>
+      updateTasks(() => table.saveTasks(keys.map(createDeferredRelease))),
 
     async flush() {
       await table.runExclusively(() => undefined);

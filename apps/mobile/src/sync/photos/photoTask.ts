@@ -1,10 +1,13 @@
 import { errorCodeSchema, instantSchema, mediaKeySchema } from '@shelfwyrm/types';
 import { z } from 'zod';
+import { parseStoredValue } from '../parseStoredValue';
 
 const commonFields = {
   key: mediaKeySchema,
   /** Set after a permanent failure. The task is not attempted again. */
   rejectionCode: errorCodeSchema.optional(),
+  /** When true, a `remove` task replaces this task once it succeeds or fails permanently. */
+  isReleased: z.boolean().optional(),
 };
 
 const photoTaskSchema = z.discriminatedUnion('type', [
@@ -22,14 +25,5 @@ const photoTaskSchema = z.discriminatedUnion('type', [
 export type PhotoTask = z.infer<typeof photoTaskSchema>;
 
 export function parsePhotoTask(json: string | null): PhotoTask | null {
-  try {
-    return photoTaskSchema.parse(JSON.parse(json ?? ''));
-  } catch {
-    return null;
-  }
-}
-
-/** Returns the name of the durable file that holds the bytes of an `upload` task. */
-export function getPhotoFileName(key: string): string {
-  return `photo-${key.slice(key.lastIndexOf('/') + 1)}.jpg`;
+  return parseStoredValue(photoTaskSchema, json);
 }

@@ -3,7 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FileStore, KeyValueStorage } from '@/platform/types';
 import { splitIntoBatches } from '../batches';
 import { createSerialQueue } from '../serialQueue';
-import { getPhotoFileName, parsePhotoTask, type PhotoTask } from './photoTask';
+import { createPhotoFiles } from './photoFiles';
+import { parsePhotoTask, type PhotoTask } from './photoTask';
 import type { PendingPhoto, PhotoQueueState } from './types';
 
 const FORMAT_VERSION = 1;
@@ -33,6 +34,7 @@ export function createPhotoTaskTable(
   const keyPrefix = `photos/v${FORMAT_VERSION}/${userId}/`;
   const store = createStore<PhotoQueueState>(() => ({ pendingPhotos: new Map() }));
   const tasks = new Map<string, PhotoTask>();
+  const photoFiles = createPhotoFiles(userId, storage, files);
   const runSerially = createSerialQueue();
   let isLoaded = false;
 
@@ -53,7 +55,7 @@ export function createPhotoTaskTable(
     const status = { hasFailed: rejectionCode !== undefined, rejectionCode };
     if (task.type === 'copy') return { ...status, source: { key: task.sourceKey } };
     // One missing file must not prevent the other tasks from loading.
-    const uri = await files.getFileUri(getPhotoFileName(key)).catch(() => null);
+    const uri = await photoFiles.getFileUri(key).catch(() => null);
     return { ...status, source: uri === null ? { key } : { uri } };
   }
 
@@ -66,17 +68,18 @@ export function createPhotoTaskTable(
   }
 
   async function loadTasks(): Promise<void> {
-    const storageKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-    for (const batch of splitIntoBatches(storageKeys, KEYS_PER_CALL)) {
+    const storageKeys = await storage.getAllKeys();
+    const fileKeys = photoFiles.getRecordedKeys(storageKeys);
+    const taskStorageKeys = storageKeys.filter((key) => key.startsWith(keyPrefix));
+    for (const batch of splitIntoBatches(taskStorageKeys, KEYS_PER_CALL)) {
       const values = Object.values(await storage.getMany(batch));
       await registerTasks(values.map(parsePhotoTask).filter((task) => task !== null));
     }
+    for (const key of fileKeys.filter((fileKey) => tasks.get(fileKey)?.type !== 'upload')) {
+      const isTaskCorrupt = !tasks.has(key) && taskStorageKeys.includes(keyPrefix + key);
+      await (isTaskCorrupt ? registerTasks([{ type: 'upload', key }]) : photoFiles.removeFile(key));
+    }
     isLoaded = true;
-  }
-
-  /** A failure only leaves an unreferenced file, so it is ignored. */
-  async function removeFile(key: string): Promise<void> {
-    await files.removeFile(getPhotoFileName(key)).catch(() => undefined);
   }
 
   async function saveTasks(newTasks: readonly PhotoTask[]): Promise<void> {
@@ -88,7 +91,7 @@ export function createPhotoTaskTable(
         Object.fromEntries(batch.map((task) => [keyPrefix + task.key, JSON.stringify(task)])),
       );
       await registerTasks(batch);
-      await Promise.all(releasedUploads.map(({ key }) => removeFile(key)));
+      await Promise.all(releasedUploads.map(({ key }) => photoFiles.removeFile(key)));
     }
   }
 
@@ -96,6 +99,7 @@ export function createPhotoTaskTable(
     store,
     tasks,
     saveTasks,
+    readUpload: photoFiles.readFile,
 
     runExclusively: (operation) =>
       runSerially(async () => {
@@ -112,10 +116,10 @@ export function createPhotoTaskTable(
     // A file is written before its task and removed after it, so a crash leaves no task without one.
     async saveUpload(key, bytes) {
       try {
-        await files.writeFile(getPhotoFileName(key), bytes);
+        await photoFiles.writeFile(key, bytes);
         await saveTasks([{ type: 'upload', key }]);
       } catch (error) {
-        await removeFile(key);
+        await photoFiles.removeFile(key);
         throw error;
       }
     },
@@ -124,15 +128,7 @@ export function createPhotoTaskTable(
       await storage.removeItem(keyPrefix + key);
       tasks.delete(key);
       publishPhotos([[key, null]]);
-      if (type === 'upload') await removeFile(key);
-    },
-
-    async readUpload(key) {
-      try {
-        return await files.readBytes(await files.getFileUri(getPhotoFileName(key)));
-      } catch (cause) {
-        throw new AppError('stored_row_corrupt', `Photo file is unreadable: key=${key}`, { cause });
-      }
+      if (type === 'upload') await photoFiles.removeFile(key);
     },
 
     markFailed(key) {

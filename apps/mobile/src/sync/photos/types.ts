@@ -22,7 +22,10 @@ export interface PhotoQueue {
   addPhoto: (itemId: string, uri: string) => Promise<string>;
   /** Queues a copy of `sourceKey` for another item. Works offline. Resolves to the new key. */
   copyPhoto: (itemId: string, sourceKey: string) => Promise<string>;
+  /** Cancels pending uploads of `keys` and queues their removal. */
   releasePhotos: (keys: readonly string[]) => Promise<void>;
+  /** Completes pending uploads first, for `keys` that a concurrent edit may reference again. */
+  releasePhotosAfterUpload: (keys: readonly string[]) => Promise<void>;
   /** Resolves when no photo awaits upload; rejects with an `AppError` when an attempt fails. */
   flush: () => Promise<void>;
   start: () => Promise<void>;

@@ -49,6 +49,7 @@ export function createTestDevice({
     stop: async () => {},
     flush: async () => {},
     releasePhotos: async (keys) => void releasedPhotoKeys.push(...keys),
+    releasePhotosAfterUpload: async (keys) => void releasedPhotoKeys.push(...keys),
   };
   const getDeviceTime = () => getTime() + device.clockSkewMs;
   const createEngine = () =>
