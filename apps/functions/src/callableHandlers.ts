@@ -23,6 +23,7 @@ import { buyLabel } from './orders/buyLabel';
 import { resolveDispute, resolvePayment } from './orders/staffActions';
 import { rateOrder } from './ratings/rateOrder';
 import { deleteAccount } from './deletion/deleteAccount';
+import { findPaintColors } from './catalog/findPaintColors';
 import type { CallableHandlers } from './runtime/context';
 import { identifyScan } from './scan/identifyScan';
 
@@ -58,4 +59,5 @@ export const callableHandlers: CallableHandlers = {
   resolvePayment,
   rateOrder,
   deleteAccount,
+  findPaintColors,
 };

@@ -1,6 +1,7 @@
 import type { ProductFields } from '@shelfwyrm/types';
 import { tokenizeText } from './text';
 import { normalizePaintBrand } from './vocabulary';
+import { getOrCreate } from './getOrCreate';
 
 const DISTINGUISHING_FIELDS = [
   'brand',
@@ -51,4 +52,26 @@ export function isSameProduct(firstProduct: ProductFields, secondProduct: Produc
     isShared('name') &&
     DISTINGUISHING_FIELDS.every((field) => !first[field] || !second[field] || isShared(field))
   );
+}
+
+function listIndexKeys(product: ProductFields): string[] {
+  const { name, productCode, barcode } = getIdentity(product);
+  return [name, productCode, barcode].filter(Boolean);
+}
+
+/** Returns a function that finds the `products` which are the same as its argument, without a scan. */
+export function createProductIndex<Product extends ProductFields>(
+  products: Iterable<Product>,
+): (product: ProductFields) => Product[] {
+  const productsByKey = new Map<string, Product[]>();
+  for (const product of products) {
+    for (const key of listIndexKeys(product))
+      getOrCreate(productsByKey, key, () => []).push(product);
+  }
+  return (product) => {
+    const candidates = new Set(
+      listIndexKeys(product).flatMap((key) => productsByKey.get(key) ?? []),
+    );
+    return [...candidates].filter((candidate) => isSameProduct(candidate, product));
+  };
 }

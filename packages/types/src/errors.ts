@@ -51,6 +51,8 @@ export const errorCodeSchema = z.enum([
   'payment_pending',
   'order_state_changed',
   'rate_unavailable',
+  'inventory_incomplete',
+  'import_too_large',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

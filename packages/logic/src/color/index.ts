@@ -1,0 +1,2 @@
+export * from './colorSpace';
+export * from './findSubstitutes';

@@ -1,0 +1,61 @@
+import { categorySchema, type Category, type Item, type StageCounts } from '@shelfwyrm/types';
+import { getOrCreate } from './getOrCreate';
+import { calculateSpending, type CurrencyTotal } from './money';
+import { sumStageCounts } from './stageCounts';
+import { normalizeText } from './text';
+import { normalizePaintBrand } from './vocabulary';
+
+const TOP_BRAND_COUNT = 5;
+
+interface Totals {
+  itemCount: number;
+  spending: CurrencyTotal[];
+}
+
+interface BrandCount {
+  brand: string;
+  itemCount: number;
+}
+
+export interface Statistics extends Totals {
+  /** The categories that have items. */
+  categories: (Totals & { category: Category })[];
+  stageCounts: StageCounts;
+  topBrands: BrandCount[];
+}
+
+/** A game's or a book's publisher counts as its brand. Spellings of one brand are counted together. */
+function findTopBrands(items: readonly Item[]): BrandCount[] {
+  const countByKey = new Map<string, BrandCount>();
+  const countBySpelling = new Map<string, BrandCount>();
+  for (const item of items) {
+    const spelling = item.brand ?? item.publisher;
+    if (!spelling) continue;
+    getOrCreate(countBySpelling, `${item.category}/${spelling}`, () => {
+      const brand = item.category === 'paint' ? normalizePaintBrand(spelling) : spelling;
+      return getOrCreate(countByKey, normalizeText(brand), () => ({ brand, itemCount: 0 }));
+    }).itemCount += 1;
+  }
+  return [...countByKey.values()]
+    .sort((left, right) => right.itemCount - left.itemCount)
+    .slice(0, TOP_BRAND_COUNT);
+}
+
+function calculateTotals(items: readonly Item[]): Totals {
+  return { itemCount: items.length, spending: calculateSpending(items) };
+}
+
+/** Summarizes the owned items. The wishlist is excluded. */
+export function calculateStatistics(allItems: readonly Item[]): Statistics {
+  const items = allItems.filter((item) => item.ownershipStatus === 'owned');
+  const listCategory = (category: Category): Item[] =>
+    items.filter((item) => item.category === category);
+  return {
+    ...calculateTotals(items),
+    categories: categorySchema.options
+      .map((category) => ({ category, ...calculateTotals(listCategory(category)) }))
+      .filter(({ itemCount }) => itemCount > 0),
+    stageCounts: sumStageCounts(listCategory('miniature')),
+    topBrands: findTopBrands(items),
+  };
+}

@@ -1,0 +1,68 @@
+import { createItemContent } from '@shelfwyrm/types';
+import { expect, it } from 'vitest';
+import {
+  calculateColorDifference,
+  findSubstitutes,
+  getHueSortKey,
+  getSubstituteTarget,
+} from '../src';
+
+const createPaint = (name, brand, line, colorHex, fields = {}) => ({
+  id: name,
+  ...createItemContent({ category: 'paint', name, brand, line, colorHex, ...fields }),
+});
+
+const NULN_OIL = createPaint('Nuln Oil', 'Citadel', 'Shade', '#393939');
+const PAINTS = [
+  NULN_OIL,
+  createPaint('Leadbelcher', 'Citadel', 'Base', '#393939'),
+  createPaint('Corvus Black', 'Citadel', 'Base', '#383838'),
+  createPaint('Agrax Earthshade', 'Citadel', 'Shade', '#4A4034'),
+  createPaint('Black Wash', 'Vallejo', 'Game Color', '#333333'),
+  createPaint('Empty Wash', null, null, '#393939', { quantity: 0 }),
+  createPaint('Wishlist Wash', null, null, '#393939', { ownershipStatus: 'wishlist' }),
+  createPaint('Casandora Yellow', 'Citadel', 'Shade', '#FECE5A'),
+];
+
+it('substitutes only owned washes for a wash, closest first', () => {
+  const substitutes = findSubstitutes(PAINTS, getSubstituteTarget(NULN_OIL));
+  expect(substitutes.map(({ item }) => item.name)).toEqual(['Black Wash', 'Agrax Earthshade']);
+});
+
+it.each([
+  ['Nuln Oil', null, null, 'wash'],
+  ['Nuln Oil', 'Citadel', null, 'wash'],
+  ["'Ardcoat", 'Citadel', 'Technical', undefined],
+  ['Lahmian Medium', 'Citadel', 'Technical', undefined],
+])('gives %s of brand %s and line %s the target type %s', (name, brand, line, expectedType) => {
+  expect(getSubstituteTarget(createPaint(name, brand, line, '#FFFFFF'))?.paintType).toBe(
+    expectedType,
+  );
+});
+
+// Pairs 1 and 17 of Sharma, Wu and Dalal (2005).
+it.each([
+  [[50, 2.6772, -79.7751], [50, 0, -82.7485], 2.0425],
+  [[50, 2.5, 0], [73, 25, -18], 27.1492],
+])('measures the CIEDE2000 difference of %j and %j', (first, second, expected) => {
+  const createLab = ([l, a, b]) => ({ mode: 'lab65', l, a, b });
+  expect(calculateColorDifference(createLab(first), createLab(second))).toBeCloseTo(expected, 4);
+});
+
+it('orders hues as a spectrum, then greys from light to dark, then missing colors', () => {
+  const expected = [
+    '#CC0000',
+    '#FF8800',
+    '#FFEE00',
+    '#008800',
+    '#0033CC',
+    '#8800AA',
+    '#FFFFFF',
+    '#777777',
+    '#000000',
+    null,
+  ];
+  expect(
+    expected.toReversed().sort((left, right) => getHueSortKey(left) - getHueSortKey(right)),
+  ).toEqual(expected);
+});
