@@ -6,7 +6,7 @@ import { files } from './adapters/files';
 import { googleSignIn } from './adapters/googleSignIn';
 import { imageResizer } from './adapters/imageResizer';
 import { network } from './adapters/network';
-import { photoPicker } from './adapters/pickers';
+import { photoPicker, pickDocument } from './adapters/pickers';
 import { createFakeBilling } from '../fakes/fakeBilling';
 import { showChoiceDialog } from './adapters/showChoiceDialog';
 import { createFakePaymentCollector } from '../fakes/fakePaymentCollector';
@@ -24,6 +24,7 @@ export function createBrowserPlatform(): Platform {
     photoPicker,
     imageResizer,
     files,
+    pickDocument,
     shareFile,
     locale: {
       languageTag: navigator.language,

@@ -122,6 +122,18 @@ export const BUYER_COLLECTION: SeedCollection = {
     ...CITADEL_BASE.slice(0, 5),
     createUnit('Grave Guard', 550, [0, 0, 0, 12], SOULBLIGHT),
     createUnit('Vampire Lord', 3500, [0, 0, 0, 1], SOULBLIGHT),
+    createSeedItem('board_game', 'Frosthaven', null, {
+      publisher: 'Cephalofair Games',
+      ownershipStatus: 'wishlist',
+    }),
+    ...CITADEL_SHADE.map((paint): SeedItem => ({
+      ...createSeedItem('paint', paint.name, null, {
+        brand: paint.brand,
+        line: paint.line,
+        colorHex: paint.colorHex,
+      }),
+      ownershipStatus: 'wishlist',
+    })),
     createSeedItem('board_game', 'Azul', 3500, { publisher: 'Next Move Games', photoHue: 215 }),
     createSeedItem('board_game', 'Everdell', 6500, { publisher: 'Starling Games', photoHue: 85 }),
     createSeedItem('board_game', 'Scythe', 7500, { publisher: 'Stonemaier Games', photoHue: 20 }),

@@ -8,7 +8,7 @@ export interface SeedItem extends ItemContent {
 export function createSeedItem(
   category: ItemContent['category'],
   name: string,
-  pricePaidCents: number,
+  pricePaidCents: number | null,
   { photoHue, ...fields }: Partial<SeedItem>,
 ): SeedItem {
   return {

@@ -72,9 +72,7 @@ test('saves one item when Save is tapped three times', async ({ startUser }) => 
   const user = await startUser();
   await openManualEditor(user);
   await user.fill('Name', 'Single');
-  await user
-    .getControl('button', 'Save')
-    .evaluate((button) => [1, 2, 3].forEach(() => button.click()));
+  await user.tapThreeTimes('Save');
   await expect(user.getControl('button', 'Edit')).toBeVisible();
   await user.tap('Back');
   await expect(user.getText('1 item')).toBeVisible();

@@ -1,4 +1,4 @@
-import type { PhotoPicker } from '@/platform/types';
+import type { PhotoPicker, PickedDocument } from '@/platform/types';
 
 function pickFiles(
   attributes: Partial<Pick<HTMLInputElement, 'accept' | 'multiple'>>,
@@ -17,3 +17,13 @@ export const photoPicker: PhotoPicker = {
     return files.map((file) => URL.createObjectURL(file));
   },
 };
+
+export async function pickDocument(): Promise<PickedDocument | null> {
+  const [file] = await pickFiles({});
+  if (!file) return null;
+  return {
+    fileName: file.name,
+    byteCount: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  };
+}

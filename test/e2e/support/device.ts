@@ -32,6 +32,8 @@ export async function openDevice(browser, contextOptions = {}) {
     consoleErrors,
     getControl,
     tap,
+    tapThreeTimes: (name) =>
+      getControl('button', name).evaluate((button) => [1, 2, 3].forEach(() => button.click())),
     getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).last(),
     getFact: (label) => page.getByTestId(`fact-${label}`).filter({ visible: true }),
     getField: (label) => page.getByTestId(`field-${label}`).filter({ visible: true }),

@@ -39,3 +39,8 @@ export async function expectPhotoLoaded(device, label) {
     .poll(() => device.getControl('img', label).evaluate((image) => image.naturalWidth))
     .toBeGreaterThan(0);
 }
+
+export async function openMenuItem(device, title) {
+  await device.tap('More');
+  await device.tap(title);
+}

@@ -1,9 +1,8 @@
-import { SIZES } from '@shelfwyrm/tokens';
 import { LIMITS } from '@shelfwyrm/types';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useControlStyles } from './form/useControlStyles';
 import { Input } from './form/Input';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -21,6 +20,7 @@ export function SearchField({
   value,
   onChange,
 }: SearchFieldProps): ReactNode {
+  const styles = useControlStyles();
   return (
     <Input
       role="searchbox"
@@ -38,7 +38,7 @@ export function SearchField({
           <Touchable
             aria-label="Clear search"
             onPress={() => onChange('')}
-            style={styles.clearButton}
+            style={styles.trailingButton}
           >
             <Icon icon={X} color="muted" />
           </Touchable>
@@ -47,12 +47,3 @@ export function SearchField({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  clearButton: {
-    width: SIZES.touchTarget,
-    height: SIZES.touchTarget,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-  },
-});

@@ -52,6 +52,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   payment_pending: "We're still confirming a payment on this order. Try again in a little while.",
   order_state_changed: "This order has moved on, so that's no longer possible.",
   rate_unavailable: "That shipping option isn't available for this order.",
+  inventory_incomplete:
+    "Your Hoard hasn't finished downloading to this device. Try again once it has.",
+  import_too_large: 'That file is over the 25 MB limit. Split it into smaller files.',
 };
 
 export function getMessageForCode(code: ErrorCode): string {

@@ -23,6 +23,10 @@ export type RootStackParamList = {
   Scan: undefined;
   EditProfile: undefined;
   Suggestion: undefined;
+  Import: undefined;
+  ColorMatch: undefined;
+  Statistics: undefined;
+  Wishlist: undefined;
   DeleteAccount: undefined;
   Orders: undefined;
   Order: { orderId: string };

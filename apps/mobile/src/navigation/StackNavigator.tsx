@@ -24,6 +24,10 @@ import { CheckoutScreen } from '@/screens/orders/CheckoutScreen';
 import { OrderScreen } from '@/screens/orders/OrderScreen';
 import { OrdersScreen } from '@/screens/orders/OrdersScreen';
 import { DeleteAccountScreen } from '@/screens/profile/DeleteAccountScreen';
+import { WishlistScreen } from '@/screens/inventory/WishlistScreen';
+import { StatisticsScreen } from '@/screens/inventory/StatisticsScreen';
+import { ColorMatchScreen } from '@/screens/inventory/ColorMatchScreen';
+import { ImportScreen } from '@/screens/inventory/ImportScreen';
 import { usePalette } from '@/theme/ThemeContext';
 import { TabNavigator } from './TabNavigator';
 
@@ -72,6 +76,10 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="Order" component={OrderScreen} />
         <Stack.Screen name="Orders" component={OrdersScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="Wishlist" component={WishlistScreen} />
+        <Stack.Screen name="Statistics" component={StatisticsScreen} />
+        <Stack.Screen name="ColorMatch" component={ColorMatchScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -66,6 +66,13 @@ export interface FileStore {
   removeFile: (fileName: string) => Promise<void>;
 }
 
+export interface PickedDocument {
+  fileName: string;
+  /** `null` when the provider does not report it. */
+  byteCount: number | null;
+  readBytes: () => Promise<Uint8Array>;
+}
+
 export interface SharedFile {
   fileName: string;
   mimeType: string;
@@ -135,6 +142,8 @@ export interface DeviceAdapters {
   photoPicker: PhotoPicker;
   imageResizer: ImageResizer;
   files: FileStore;
+  /** Resolves to `null` when the user cancels. */
+  pickDocument: () => Promise<PickedDocument | null>;
   /** Opens the system share sheet. Resolves when it closes, also on cancel. */
   shareFile: (file: SharedFile) => Promise<void>;
   locale: DeviceLocale;

@@ -16,6 +16,12 @@ export const useControlStyles = createStyleHook((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
+  trailingButton: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   focused: { borderColor: palette.tones.accent.foreground },
   invalid: { borderColor: palette.tones.danger.foreground },
   uncertain: {

@@ -1,3 +1,5 @@
+import { sumStageCounts } from '@shelfwyrm/logic';
+import { PaintingProgress } from '@/features/painting/PaintingProgress';
 import { useNavigation } from '@react-navigation/native';
 import type { Army, Item } from '@shelfwyrm/types';
 import Swords from 'lucide-react-native/icons/swords';
@@ -63,6 +65,7 @@ export function ArmyRoster({ army }: { army: Army }): ReactNode {
           header={
             <Card>
               <Text variant="bodyStrong">{describeArmy(army.faction, units)}</Text>
+              <PaintingProgress counts={sumStageCounts(units)} hasLegend />
             </Card>
           }
         />

@@ -1,7 +1,7 @@
 import { categorySchema, type Category } from '@shelfwyrm/types';
 import type { ReactNode } from 'react';
 import { Chip, ChipBar } from '@/components/Chip';
-import { CATEGORIES } from './categories';
+import { CATEGORIES } from './itemLabels';
 
 interface CategoryChipsProps {
   value: Category | null;

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Gem from 'lucide-react-native/icons/gem';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { showErrorToast } from '@/state/toastStore';
 
 /** Explains why the inventory has no items: it is loading, it failed to load, or it is new. */
 export function EmptyInventory({ onAdd }: { onAdd: () => void }): ReactNode {
+  const navigation = useNavigation();
   const { start } = useInventory();
   const loadStatus = useInventoryState((state) => state.loadStatus);
   const hasPulled = useInventoryState((state) => state.hasPulled);
@@ -26,6 +28,11 @@ export function EmptyInventory({ onAdd }: { onAdd: () => void }): ReactNode {
       message="Scan a paint pot, a box or a rulebook, or add it by hand. Cataloging is free, with no limit."
     >
       <Button label="Add your first item" icon={Plus} onPress={onAdd} />
+      <Button
+        label="Import a collection"
+        variant="plain"
+        onPress={() => navigation.navigate('Import')}
+      />
     </EmptyState>
   );
 }

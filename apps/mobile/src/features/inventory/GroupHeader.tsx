@@ -8,7 +8,7 @@ import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { layoutStyles } from '@/theme/layoutStyles';
-import { CATEGORIES } from './categories';
+import { CATEGORIES } from './itemLabels';
 import type { ItemGroup } from './groupItems';
 
 interface GroupHeaderProps {

@@ -1,3 +1,9 @@
+import Heart from 'lucide-react-native/icons/heart';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Pipette from 'lucide-react-native/icons/pipette';
+import FileInput from 'lucide-react-native/icons/file-input';
+import FileOutput from 'lucide-react-native/icons/file-output';
+import { useExport } from '@/features/importExport/useExport';
 import { useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -16,6 +22,7 @@ export function InventoryActions({
   onStartSelection: () => void;
 }): ReactNode {
   const navigation = useNavigation();
+  const exportInventory = useExport();
   const viewSheet = useDisclosure();
   const menuSheet = useDisclosure();
   return (
@@ -28,7 +35,33 @@ export function InventoryActions({
         <MenuSheet
           title="Your Hoard"
           onClose={menuSheet.close}
-          actions={[{ icon: ListChecks, title: 'Select items', onPress: onStartSelection }]}
+          actions={[
+            {
+              icon: Heart,
+              tone: 'paint',
+              title: 'Wishlist',
+              onPress: () => navigation.navigate('Wishlist'),
+            },
+            {
+              icon: ChartPie,
+              tone: 'info',
+              title: 'Statistics',
+              onPress: () => navigation.navigate('Statistics'),
+            },
+            {
+              icon: Pipette,
+              tone: 'puzzle',
+              title: 'Match a colour',
+              onPress: () => navigation.navigate('ColorMatch'),
+            },
+            { icon: ListChecks, title: 'Select items', onPress: onStartSelection },
+            {
+              icon: FileInput,
+              title: 'Import from a file',
+              onPress: () => navigation.navigate('Import'),
+            },
+            { icon: FileOutput, title: 'Export as CSV', onPress: exportInventory.mutate },
+          ]}
         />
       )}
     </>

@@ -4,12 +4,14 @@ import type { Item } from '@shelfwyrm/types';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
-import { useUser } from '@/auth/SessionContext';
+import { useInventory, useUser } from '@/auth/SessionContext';
 import type { ButtonProps } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { showErrorToast } from '@/state/toastStore';
 
 function useMainAction(item: Item): ButtonProps | false {
   const navigation = useNavigation();
+  const { saveItems } = useInventory();
   const user = useUser();
   const { id, listedIn, tradeOfferId } = item;
   if (listedIn)
@@ -21,6 +23,11 @@ function useMainAction(item: Item): ButtonProps | false {
     return {
       label: 'View trade',
       onPress: () => navigation.navigate('OfferThread', { offerId: tradeOfferId }),
+    };
+  if (item.ownershipStatus === 'wishlist')
+    return {
+      label: 'I own it now',
+      onPress: () => saveItems([{ ...item, ownershipStatus: 'owned' }]).catch(showErrorToast),
     };
   return (
     canUseMarketplace(user) &&

@@ -7,7 +7,7 @@ import { Photo } from '@/features/photos/Photo';
 import { PhotoPager } from '@/features/photos/PhotoPager';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { usePalette } from '@/theme/ThemeContext';
-import { CATEGORIES } from './categories';
+import { CATEGORIES } from './itemLabels';
 
 const ICON_SIZES = { thumbnail: SIZES.icon, tile: SIZES.iconLarge, hero: SIZES.thumbnail };
 

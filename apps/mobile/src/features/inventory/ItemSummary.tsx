@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { getMessageForCode } from '@/lib/errorMessages';
 import { formatCount } from '@/lib/formatCount';
 import { showErrorToast } from '@/state/toastStore';
-import { CATEGORIES, CONDITION_LABELS } from './categories';
+import { CATEGORIES, CONDITION_LABELS, WISHLIST_BADGE } from './itemLabels';
 import { ItemArtwork } from './ItemArtwork';
 
 function PendingPhotosBanner({ photoKeys }: { photoKeys: readonly string[] }): ReactNode {
@@ -51,7 +51,11 @@ export function ItemSummary({ item }: { item: Item }): ReactNode {
       </Text>
       <Row wrap>
         <Badge label={label} icon={icon} tone={item.category} />
-        <Badge label={CONDITION_LABELS[item.condition]} />
+        {item.ownershipStatus === 'wishlist' ? (
+          <Badge {...WISHLIST_BADGE} />
+        ) : (
+          <Badge label={CONDITION_LABELS[item.condition]} />
+        )}
         <Badge label={`Quantity ${item.quantity}`} />
       </Row>
     </Stack>

@@ -11,6 +11,7 @@ import { setPreferences, usePreferences } from '@/state/preferencesStore';
 const SORT_OPTIONS = createOptions<ItemSortOrder>({
   name: 'Name',
   brand: 'Brand',
+  hue: 'Hue',
   recent: 'Recently changed',
   quantity: 'Quantity',
 });

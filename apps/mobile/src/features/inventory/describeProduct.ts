@@ -1,6 +1,6 @@
 import type { ProductFields } from '@shelfwyrm/types';
 import { joinFacts } from '@/lib/joinFacts';
-import { CATEGORIES } from './categories';
+import { CATEGORIES } from './itemLabels';
 
 /** Returns the line shown under a product's name. */
 export function describeProduct(product: ProductFields): string {

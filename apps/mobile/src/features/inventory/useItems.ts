@@ -1,14 +1,20 @@
 import { sortItems } from '@shelfwyrm/logic';
-import type { Army, Item } from '@shelfwyrm/types';
+import type { Army, Item, OwnershipStatus } from '@shelfwyrm/types';
 import { useMemo } from 'react';
 import { useInventoryState } from '@/auth/SessionContext';
 import { usePreferences } from '@/state/preferencesStore';
 
-/** Returns every item, in the user's sort order. */
-export function useSortedItems(): Item[] {
+/** Returns the owned items or the wishlist, in the user's sort order. */
+export function useSortedItems(ownershipStatus: OwnershipStatus = 'owned'): Item[] {
   const items = useInventoryState((state) => state.items);
   const sortOrder = usePreferences((preferences) => preferences.sortOrder);
-  return useMemo(() => sortItems([...items.values()], sortOrder), [items, sortOrder]);
+  return useMemo(
+    () =>
+      sortItems([...items.values()], sortOrder).filter(
+        (item) => item.ownershipStatus === ownershipStatus,
+      ),
+    [items, sortOrder, ownershipStatus],
+  );
 }
 
 export function useItem(itemId: string | undefined): Item | undefined {

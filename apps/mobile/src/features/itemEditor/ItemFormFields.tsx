@@ -5,7 +5,7 @@ import { SelectField } from '@/components/form/SelectField';
 import { useFieldBinding } from '@/components/form/useFieldBinding';
 import { Stack } from '@/components/Stack';
 import { ArmyField } from '@/features/armies/ArmyPickerSheet';
-import { CATEGORY_OPTIONS } from '@/features/inventory/categories';
+import { CATEGORY_OPTIONS } from '@/features/inventory/itemLabels';
 import { PhotosField } from '@/features/photos/PhotosField';
 import { getSecondaryFields, PRIMARY_FIELDS } from './fieldLayout';
 import { ItemTextField } from './ItemTextField';

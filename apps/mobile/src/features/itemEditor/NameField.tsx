@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { Swatch } from '@/components/Swatch';
-import { CATEGORIES } from '@/features/inventory/categories';
+import { CATEGORIES } from '@/features/inventory/itemLabels';
 import { describeProduct } from '@/features/inventory/describeProduct';
 import { joinFacts } from '@/lib/joinFacts';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';

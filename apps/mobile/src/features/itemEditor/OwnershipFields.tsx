@@ -1,4 +1,3 @@
-import { CURRENCY_CODES } from '@shelfwyrm/logic';
 import { LIMITS } from '@shelfwyrm/types';
 import type { ReactNode } from 'react';
 import { ChipField } from '@/components/form/ChipField';
@@ -10,16 +9,21 @@ import { Stepper } from '@/components/form/Stepper';
 import { TextField } from '@/components/form/TextField';
 import { useFieldBinding } from '@/components/form/useFieldBinding';
 import { createOptions } from '@/components/sheets/OptionSheet';
-import { CONDITION_LABELS } from '@/features/inventory/categories';
+import { CONDITION_LABELS, CURRENCY_OPTIONS } from '@/features/inventory/itemLabels';
 import type { ItemForm } from './useItemForm';
 
 const CONDITION_OPTIONS = createOptions(CONDITION_LABELS);
-const CURRENCY_OPTIONS = CURRENCY_CODES.map((code) => ({ value: code, label: code }));
+const OWNERSHIP_OPTIONS = createOptions({ owned: 'I own it', wishlist: 'On my wishlist' });
 
 /** The fields that describe the user's own copy of a product. */
 export function OwnershipFields({ control }: Pick<ItemForm, 'control'>): ReactNode {
   return (
     <>
+      <ChipField
+        label="Status"
+        options={OWNERSHIP_OPTIONS}
+        {...useFieldBinding(control, 'ownershipStatus')}
+      />
       <Field label="Quantity">
         <Stepper
           label="Quantity"

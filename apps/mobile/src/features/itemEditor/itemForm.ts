@@ -2,6 +2,7 @@ import { formatMoneyInput, parseMoney } from '@shelfwyrm/logic';
 import { itemContentSchema, type ItemContent } from '@shelfwyrm/types';
 import { z } from 'zod';
 import type { PhotoReference } from '@/features/photos/Photo';
+import { normalizeColorHex } from '@/lib/normalizeColorHex';
 import type { DeviceLocale } from '@/platform/types';
 
 export const OPTIONAL_TEXT_FIELDS = [
@@ -38,11 +39,6 @@ function mapTextFields<Value>(
   return Object.fromEntries(
     OPTIONAL_TEXT_FIELDS.map((field) => [field, getValue(field)]),
   ) as Record<OptionalTextField, Value>;
-}
-
-/** Accepts a hex code with or without its `#`, in either case. */
-export function normalizeColorHex(text: string): string | null {
-  return text.trim() === '' ? null : `#${text.trim().replace(/^#/, '').toUpperCase()}`;
 }
 
 export function createFormValues(
@@ -82,20 +78,4 @@ export function createItemFormSchema(
       };
     })
     .pipe(formOutputSchema);
-}
-
-/**
- * Applies the fields that differ between `initial` and `edited` to `current`, so that a sale or a
- * sync that arrived while the editor was open is kept.
- */
-export function mergeEditedFields(
-  initial: ItemContent,
-  edited: ItemContent,
-  current: ItemContent,
-): ItemContent {
-  const changedEntries = Object.entries(edited).filter(
-    ([field, value]) =>
-      JSON.stringify(value) !== JSON.stringify(initial[field as keyof ItemContent]),
-  );
-  return { ...current, ...Object.fromEntries(changedEntries) };
 }

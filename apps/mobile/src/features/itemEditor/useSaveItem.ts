@@ -5,7 +5,8 @@ import { useInventory } from '@/auth/SessionContext';
 import { createId } from '@/lib/createId';
 import type { ItemEditorParams } from '@/lib/routes';
 import type { ItemDraft } from '@/sync/types';
-import { mergeEditedFields, type ItemFormOutput } from './itemForm';
+import { mergeEditedFields } from '@/features/inventory/mergeEditedFields';
+import type { ItemFormOutput } from './itemForm';
 
 /** Saves the editor's item. Its id is fixed when the editor opens, so repeated taps save one item. */
 export function useSaveItem(

@@ -1,8 +1,11 @@
+import { Badge } from '@/components/Badge';
+import { WISHLIST_BADGE } from '@/features/inventory/itemLabels';
+import { useProductLookup } from '@/features/inventory/useProductLookup';
 import { useNavigation } from '@react-navigation/native';
 import { SPACING } from '@shelfwyrm/tokens';
 import type { Listing } from '@shelfwyrm/types';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { BundleArtwork } from '@/features/marketplace/BundleArtwork';
@@ -10,12 +13,19 @@ import { describeListing, usePriceLabel } from './listingLabels';
 
 export const ListingCard = memo(function ListingCard({ listing }: { listing: Listing }): ReactNode {
   const navigation = useNavigation();
+  const isOnWishlist = listing.items.some(useProductLookup('wishlist'));
   return (
     <Touchable
       onPress={() => navigation.navigate('Listing', { listingId: listing.id })}
       style={styles.card}
     >
-      <BundleArtwork bundle={listing} variant="tile" />
+      <BundleArtwork bundle={listing} variant="tile">
+        {isOnWishlist && (
+          <View style={styles.badge}>
+            <Badge {...WISHLIST_BADGE} />
+          </View>
+        )}
+      </BundleArtwork>
       <Text variant="figure" color="accent" style={styles.price}>
         {usePriceLabel(listing)}
       </Text>
@@ -31,5 +41,6 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.md / 2, paddingBottom: SPACING.gutter },
+  badge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
   price: { marginTop: SPACING.sm },
 });

@@ -14,7 +14,7 @@ import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { TextSection } from '@/components/TextSection';
 import { BundleArtwork } from '@/features/marketplace/BundleArtwork';
-import { SnapshotFacts, SnapshotList } from '@/features/marketplace/SnapshotList';
+import { ListingContents } from './ListingContents';
 import { useReportPrompt } from '@/features/moderation/useReportPrompt';
 import { MemberRow } from '@/features/profile/MemberRow';
 import { BuyerActions } from './BuyerActions';
@@ -25,7 +25,6 @@ import { SellerActions } from './SellerActions';
 export function ListingPage({ listing }: { listing: Listing }): ReactNode {
   const isSeller = useUser().id === listing.sellerId;
   const reportPrompt = useReportPrompt({ targetType: 'listing', targetId: listing.id });
-  const [firstItem, ...otherItems] = listing.items;
   const footer = isSeller
     ? isListingEditable(listing) && <SellerActions listing={listing} />
     : isListingPublic(listing) && <BuyerActions listing={listing} />;
@@ -52,11 +51,10 @@ export function ListingPage({ listing }: { listing: Listing }): ReactNode {
         </RowGroup>
       </Section>
       <TextSection title="Description" text={listing.description} />
-      {firstItem && otherItems.length === 0 ? (
-        <SnapshotFacts item={firstItem} />
-      ) : (
-        <SnapshotList title="In this bundle" items={listing.items} />
-      )}
+      <ListingContents
+        items={listing.items}
+        shouldCompare={!isSeller && isListingPublic(listing)}
+      />
       {!isSeller && !listing.tradeOnly && (
         <Banner
           tone="success"

@@ -1,6 +1,6 @@
 import type { FlagReason, Listing, ListingStatus } from '@shelfwyrm/types';
 import type { BadgeProps } from '@/components/Badge';
-import { CONDITION_LABELS } from '@/features/inventory/categories';
+import { CONDITION_LABELS } from '@/features/inventory/itemLabels';
 import { describeProduct } from '@/features/inventory/describeProduct';
 import { joinFacts } from '@/lib/joinFacts';
 import { useFormatters } from '@/platform/useFormatters';

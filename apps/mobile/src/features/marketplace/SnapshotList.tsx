@@ -5,7 +5,7 @@ import { FactList } from '@/components/FactList';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/sheets/Sheet';
-import { CONDITION_LABELS } from '@/features/inventory/categories';
+import { CONDITION_LABELS } from '@/features/inventory/itemLabels';
 import { describeProduct } from '@/features/inventory/describeProduct';
 import { ItemArtwork } from '@/features/inventory/ItemArtwork';
 import { createProductFacts } from '@/features/inventory/productFacts';

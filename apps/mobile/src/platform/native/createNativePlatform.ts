@@ -9,6 +9,7 @@ import { createGoogleSignIn } from './googleSignIn';
 import { imageResizer } from './imageResizer';
 import { createNetworkMonitor } from './networkMonitor';
 import { photoPicker } from './photoPicker';
+import { pickDocument } from './pickDocument';
 import { shareFile } from './shareFile';
 
 const DATABASE_NAME = 'shelfwyrm';
@@ -22,6 +23,7 @@ export function createDeviceAdapters(): DeviceAdapters {
     photoPicker,
     imageResizer,
     files: fileStore,
+    pickDocument,
     shareFile,
     locale: getDeviceLocale(),
     hideSplashScreen: () => BootSplash.hide({ fade: true }),

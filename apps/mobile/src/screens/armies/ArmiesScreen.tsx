@@ -1,3 +1,5 @@
+import { sumStageCounts } from '@shelfwyrm/logic';
+import { PaintingProgress } from '@/features/painting/PaintingProgress';
 import Plus from 'lucide-react-native/icons/plus';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
@@ -46,7 +48,9 @@ export function ArmiesScreen({ navigation }: ScreenProps<'Armies'>): ReactNode {
                   title={name}
                   subtitle={describeArmy(faction, units)}
                   onPress={() => openArmy(id)}
-                />
+                >
+                  <PaintingProgress counts={sumStageCounts(units)} />
+                </ListRow>
               );
             })}
           </RowGroup>

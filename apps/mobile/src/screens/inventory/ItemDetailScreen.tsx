@@ -1,3 +1,6 @@
+import { getSubstituteTarget } from '@shelfwyrm/logic';
+import { StageEditor } from '@/features/painting/StageEditor';
+import { SubstituteList } from '@/features/substitutes/SubstituteList';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -5,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { MissingState } from '@/components/MissingState';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
-import { CATEGORIES } from '@/features/inventory/categories';
+import { CATEGORIES } from '@/features/inventory/itemLabels';
 import { DeleteItemsSheet } from '@/features/inventory/DeleteItemsSheet';
 import { ItemActions } from '@/features/inventory/ItemActions';
 import { ItemFacts } from '@/features/inventory/ItemFacts';
@@ -26,6 +29,9 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
       </Screen>
     );
   }
+  const hasModels =
+    item.category === 'miniature' && item.ownershipStatus === 'owned' && item.quantity > 0;
+  const substituteTarget = getSubstituteTarget(item);
   return (
     <Screen
       title={CATEGORIES[item.category].label}
@@ -42,7 +48,9 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
     >
       <ScrollBody footer={<ItemActions item={item} />}>
         <ItemSummary item={item} />
+        {hasModels && <StageEditor item={item} />}
         <ItemFacts item={item} />
+        {substituteTarget && <SubstituteList target={substituteTarget} />}
       </ScrollBody>
       {deleteSheet.isOpen && (
         <DeleteItemsSheet

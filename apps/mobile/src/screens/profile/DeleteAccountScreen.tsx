@@ -1,3 +1,5 @@
+import { Button } from '@/components/Button';
+import { useExport } from '@/features/importExport/useExport';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hash from 'lucide-react-native/icons/hash';
 import Package from 'lucide-react-native/icons/package';
@@ -34,6 +36,7 @@ const CONSEQUENCES = [
 ];
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
+  const exportInventory = useExport();
   const signOut = useSignOut();
   const deleteAccount = useCallable('deleteAccount', {
     onSuccess: (response) => response.openOrders.length === 0 && signOut(),
@@ -84,6 +87,12 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         <Banner
           tone="warning"
           message="This doesn't cancel Premium. Cancel a subscription in your app store."
+        />
+        <Button
+          label="Export my Hoard first"
+          variant="secondary"
+          isLoading={exportInventory.isPending}
+          onPress={exportInventory.mutate}
         />
       </ScrollBody>
     </Screen>

@@ -30,6 +30,12 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
     signOut: jest.fn(async () => null),
   },
 }));
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: (error) => 'code' in error,
+  keepLocalCopy: jest.fn(),
+  pick: jest.fn(),
+}));
 jest.mock('expo', () => ({ registerRootComponent: jest.fn() }));
 jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
 jest.mock('react-native-blob-util', () => ({

@@ -4,10 +4,13 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Brush from 'lucide-react-native/icons/brush';
 import Dices from 'lucide-react-native/icons/dices';
 import Droplet from 'lucide-react-native/icons/droplet';
+import Heart from 'lucide-react-native/icons/heart';
 import Package from 'lucide-react-native/icons/package';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import Swords from 'lucide-react-native/icons/swords';
+import type { BadgeProps } from '@/components/Badge';
 import type { Option } from '@/components/sheets/OptionSheet';
+import { CURRENCY_CODES } from '@shelfwyrm/logic';
 
 export const CATEGORIES: Record<
   Category,
@@ -36,3 +39,10 @@ export const CONDITION_LABELS: Record<Condition, string> = {
   painted: 'Painted',
   damaged: 'Damaged',
 };
+
+export const WISHLIST_BADGE: BadgeProps = { label: 'Wishlist', icon: Heart, tone: 'paint' };
+
+export const CURRENCY_OPTIONS: Option<string>[] = CURRENCY_CODES.map((code) => ({
+  value: code,
+  label: code,
+}));

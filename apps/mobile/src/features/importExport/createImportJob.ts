@@ -1,0 +1,120 @@
+import { getOrCreate, normalizeText, type ImportPlan, type PlannedItem } from '@shelfwyrm/logic';
+import { LIMITS, paintQuerySchema, type Item } from '@shelfwyrm/types';
+import type { CallFunction } from '@/api/callableClient';
+import { mergeEditedFields } from '@/features/inventory/mergeEditedFields';
+import { createId } from '@/lib/createId';
+import { splitIntoBatches } from '@/sync/batches';
+import type { ArmyDraft, Inventory, ItemDraft } from '@/sync/types';
+
+/** Each save re-sorts the inventory, so the number of saves is bounded rather than their size. */
+const MAX_SAVE_COUNT = 20;
+const MIN_BATCH_SIZE = 500;
+
+export interface ImportProgress {
+  savedCount: number;
+  totalCount: number;
+  coloredCount: number;
+  /** True when paints were saved without colors because the catalog could not be reached. */
+  hasLookupFailed: boolean;
+}
+
+export interface ImportJob {
+  /** Saves the plan in durable batches. After a failure, the batches before it remain. */
+  run: (onProgress: (progress: ImportProgress) => void) => Promise<void>;
+  /** Reverts whatever `run` saved. */
+  undo: () => Promise<void>;
+}
+
+interface ImportJobOptions {
+  plan: ImportPlan;
+  /** The inventory against which `plan` was made. */
+  plannedItems: ReadonlyMap<string, Item>;
+  inventory: Inventory;
+  callFunction: CallFunction;
+}
+
+export function createImportJob({
+  plan,
+  plannedItems,
+  inventory,
+  callFunction,
+}: ImportJobOptions): ImportJob {
+  const newArmies = new Map<string, ArmyDraft>();
+
+  function createDraft({
+    id = createId(),
+    content,
+    newArmyName,
+  }: PlannedItem & { id?: string }): ItemDraft {
+    if (newArmyName === null) return { ...content, id };
+    const army = getOrCreate(newArmies, normalizeText(newArmyName), () => ({
+      id: createId(),
+      name: newArmyName,
+      faction: content.faction,
+    }));
+    return { ...content, id, armyId: army.id };
+  }
+
+  const drafts = [...plan.additions, ...plan.updates].map(createDraft);
+  const progress: ImportProgress = {
+    savedCount: 0,
+    totalCount: drafts.length,
+    coloredCount: 0,
+    hasLookupFailed: false,
+  };
+
+  async function fillPaintColors(batch: ItemDraft[]): Promise<void> {
+    const uncoloredPaints = batch.filter(
+      (draft) => draft.category === 'paint' && draft.colorHex === null,
+    );
+    for (const paints of splitIntoBatches(uncoloredPaints, LIMITS.paintLookupCount)) {
+      const { colorHexes } = await callFunction('findPaintColors', {
+        paints: paints.map((paint) => paintQuerySchema.parse(paint)),
+      });
+      paints.forEach((paint, index) => (paint.colorHex = colorHexes[index] ?? null));
+      progress.coloredCount += colorHexes.filter(Boolean).length;
+    }
+  }
+
+  /** Applies the difference between two versions of an item to its current state. A deleted item stays deleted. */
+  function rebaseChange(before: ItemDraft, after: ItemDraft): ItemDraft[] {
+    const currentItem = inventory.store.getState().items.get(after.id);
+    return currentItem ? [{ ...mergeEditedFields(before, after, currentItem), id: after.id }] : [];
+  }
+
+  return {
+    async run(onProgress) {
+      onProgress({ ...progress });
+      await inventory.saveArmies([...newArmies.values()]);
+      for (const batch of splitIntoBatches(
+        drafts,
+        Math.max(MIN_BATCH_SIZE, Math.ceil(drafts.length / MAX_SAVE_COUNT)),
+      )) {
+        if (!progress.hasLookupFailed)
+          await fillPaintColors(batch).catch(() => (progress.hasLookupFailed = true));
+        await inventory.saveItems(
+          batch.flatMap((draft) => {
+            const plannedItem = plannedItems.get(draft.id);
+            return plannedItem ? rebaseChange(plannedItem, draft) : draft;
+          }),
+        );
+        progress.savedCount += batch.length;
+        onProgress({ ...progress });
+      }
+    },
+
+    async undo() {
+      const savedDrafts = drafts.slice(0, progress.savedCount);
+      await inventory.deleteItems(
+        savedDrafts.map(({ id }) => id).filter((id) => !plannedItems.has(id)),
+      );
+      await inventory.saveItems(
+        savedDrafts.flatMap((draft) => {
+          const plannedItem = plannedItems.get(draft.id);
+          return plannedItem ? rebaseChange(draft, plannedItem) : [];
+        }),
+      );
+      await inventory.deleteArmies([...newArmies.values()].map(({ id }) => id));
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { advanceModel, createStageCounts, getStageCounts, revertModel } from '@shelfwyrm/logic';
+import { SIZES } from '@shelfwyrm/tokens';
+import { paintingStageSchema, type Item, type StageCounts } from '@shelfwyrm/types';
+import { useMutation } from '@tanstack/react-query';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useInventory } from '@/auth/SessionContext';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Section } from '@/components/Section';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { showErrorToast } from '@/state/toastStore';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { PaintingProgress, STAGES } from './PaintingProgress';
+
+export function StageEditor({ item }: { item: Item }): ReactNode {
+  const inventory = useInventory();
+  const counts = getStageCounts(item);
+  // The scope runs rapid taps one after another, each on the counts that the previous one saved.
+  const { mutate: changeCounts } = useMutation({
+    scope: { id: item.id },
+    async mutationFn(getNextCounts: (counts: StageCounts) => StageCounts | null) {
+      const currentItem = inventory.store.getState().items.get(item.id);
+      const stageCounts = currentItem && getNextCounts(getStageCounts(currentItem));
+      if (stageCounts) await inventory.saveItems([{ ...currentItem, stageCounts }]);
+    },
+    onError: showErrorToast,
+  });
+
+  return (
+    <Section title="Painting progress">
+      <Card>
+        <PaintingProgress counts={counts} />
+        {paintingStageSchema.options.map((stage) => {
+          const { label, tone } = STAGES[stage];
+          return (
+            <Row key={stage}>
+              <Text variant="figure" color={tone} style={styles.count}>
+                {counts[stage]}
+              </Text>
+              <Text style={layoutStyles.fill}>{label}</Text>
+              {stage !== 'unassembled' && (
+                <>
+                  <IconButton
+                    icon={Minus}
+                    label={`One fewer ${label.toLowerCase()}`}
+                    isDisabled={!revertModel(counts, stage)}
+                    onPress={() => changeCounts((current) => revertModel(current, stage))}
+                  />
+                  <IconButton
+                    icon={Plus}
+                    label={`One more ${label.toLowerCase()}`}
+                    isDisabled={!advanceModel(counts, stage)}
+                    onPress={() => changeCounts((current) => advanceModel(current, stage))}
+                  />
+                </>
+              )}
+            </Row>
+          );
+        })}
+        {item.quantity > 1 && counts.painted < item.quantity && (
+          <Button
+            label="Mark all as painted"
+            variant="secondary"
+            onPress={() => changeCounts(() => createStageCounts('painted', item.quantity))}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ count: { minWidth: SIZES.iconLarge } });

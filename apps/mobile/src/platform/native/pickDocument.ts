@@ -1,0 +1,31 @@
+import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import type { PickedDocument } from '../types';
+import { fileStore } from './fileStore';
+
+const LOCAL_FILE_NAME = 'import.csv';
+
+/** On Android a picked URI belongs to a content provider, which may have to download the file. */
+async function readLocalCopy(uri: string): Promise<Uint8Array> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: LOCAL_FILE_NAME }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error')
+    throw new Error(`Cannot copy the picked document: cause=${copy.copyError}`);
+  return fileStore.readBytes(copy.localUri);
+}
+
+/** Providers label CSV files with many different types, so the picker does not filter by type. */
+export async function pickDocument(): Promise<PickedDocument | null> {
+  try {
+    const [{ uri, name, size }] = await pick({ mode: 'import' });
+    return {
+      fileName: name ?? LOCAL_FILE_NAME,
+      byteCount: size,
+      readBytes: () => readLocalCopy(uri),
+    };
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+    throw error;
+  }
+}

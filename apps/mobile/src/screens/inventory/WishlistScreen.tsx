@@ -1,0 +1,48 @@
+import Heart from 'lucide-react-native/icons/heart';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Footer } from '@/components/Footer';
+import { Screen } from '@/components/Screen';
+import { ItemFilterBar } from '@/features/inventory/ItemFilterBar';
+import { ItemList } from '@/features/inventory/ItemList';
+import { useItemFilter } from '@/features/inventory/useItemFilter';
+import { useSortedItems } from '@/features/inventory/useItems';
+import { useOpenItem } from '@/features/inventory/useOpenItem';
+import type { ScreenProps } from '@/lib/routes';
+
+export function WishlistScreen({ navigation }: ScreenProps<'Wishlist'>): ReactNode {
+  const items = useSortedItems('wishlist');
+  const filter = useItemFilter(items);
+  const openItem = useOpenItem();
+  return (
+    <Screen title="Wishlist">
+      {items.length === 0 ? (
+        <EmptyState
+          icon={Heart}
+          tone="paint"
+          title="What are you hunting for?"
+          message="Discover marks the listings that match your wishlist. It never counts toward your totals."
+        />
+      ) : (
+        <>
+          <ItemFilterBar filter={filter} />
+          <ItemList filter={filter} layout="list" onPressItem={openItem} />
+        </>
+      )}
+      <Footer>
+        <Button
+          label="Add to wishlist"
+          icon={Plus}
+          onPress={() =>
+            navigation.navigate('ItemEditor', {
+              mode: 'create',
+              fields: { ownershipStatus: 'wishlist' },
+            })
+          }
+        />
+      </Footer>
+    </Screen>
+  );
+}
