@@ -1,4 +1,4 @@
-import { Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import { AggregateField, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import { afterAll, afterEach, expect } from 'vitest';
 import { findMissingIndex, type QueryShape } from './firestoreIndexes';
 
@@ -18,6 +18,7 @@ const SHAPE_PRESERVING_METHODS = [
 ];
 
 const shapeByQuery = new WeakMap<object, QueryShape>();
+const fieldPathByAggregate = new WeakMap<object, string>();
 const missingIndexes = new Set<string>();
 
 function observeMethod(prototype, methodName, observeCall) {
@@ -44,9 +45,23 @@ function copyShape(query, _parameters, result) {
   if (shapeByQuery.has(query)) shapeByQuery.set(result, shapeByQuery.get(query));
 }
 
-function checkQuery(query) {
-  const missingIndex = shapeByQuery.has(query) && findMissingIndex(shapeByQuery.get(query));
+function checkShape(shape) {
+  const missingIndex = findMissingIndex(shape);
   if (missingIndex) missingIndexes.add(missingIndex);
+}
+
+function checkQuery(query) {
+  if (shapeByQuery.has(query)) checkShape(shapeByQuery.get(query));
+}
+
+/** A sum reads its field from the index, so it needs the same index as a sort by that field. */
+function checkAggregate(query, [aggregateByAlias]) {
+  const shape = shapeByQuery.get(query);
+  if (!shape) return;
+  const sortConstraints = Object.values(aggregateByAlias)
+    .flatMap((aggregate) => fieldPathByAggregate.get(aggregate) ?? [])
+    .map((fieldPath) => ({ fieldPath, operator: 'asc' }));
+  checkShape({ ...shape, constraints: [...shape.constraints, ...sortConstraints] });
 }
 
 function assertNoMissingIndex() {
@@ -62,6 +77,10 @@ for (const name of ['where', 'orderBy']) observeMethod(Query.prototype, name, re
 for (const name of SHAPE_PRESERVING_METHODS) observeMethod(Query.prototype, name, copyShape);
 for (const name of ['get', 'stream', 'onSnapshot', 'count'])
   observeMethod(Query.prototype, name, checkQuery);
+observeMethod(AggregateField, 'sum', (_class, [fieldPath], result) =>
+  fieldPathByAggregate.set(result, fieldPath),
+);
+observeMethod(Query.prototype, 'aggregate', checkAggregate);
 observeMethod(Transaction.prototype, 'get', (_transaction, [query]) => checkQuery(query));
 
 afterEach(assertNoMissingIndex);

@@ -38,6 +38,9 @@ const PARAMETER_LISTS_BY_BUILDER = {
   buildBlockedUsersQuery: [['user']],
   buildOpenReportsQuery: [[]],
   buildModerationActionsQuery: [['all'], ['activeSuspensions']],
+  buildRatingsQuery: [['user']],
+  buildDisputedOrdersQuery: [[]],
+  buildPaymentReviewQuery: [[]],
 };
 
 it.each(Object.keys(queries))('declares the indexes of %s', (name) => {
