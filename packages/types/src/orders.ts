@@ -55,7 +55,13 @@ export const orderSchema = exchangeSchema.extend({
   paymentRef: z.string().nullable(),
   /** The gateway operation whose outcome is not known yet. */
   pendingPayment: z
-    .object({ operationId: z.string(), kind: paymentKindSchema, needsReview: z.boolean() })
+    .object({
+      operationId: z.string(),
+      kind: paymentKindSchema,
+      needsReview: z.boolean(),
+      /** Set with `needsReview`: the attempt to find in the gateway's records. Sending again changes it. */
+      idempotencyKey: z.string().optional(),
+    })
     .nullable(),
   wasDeclined: z.boolean(),
   rates: z.array(rateSchema),
@@ -118,6 +124,8 @@ export const orderCallables = {
     request: z.object({
       requestId: requestIdSchema,
       operationId: idSchema,
+      /** The attempt that staff checked. The request is refused if a later attempt exists. */
+      idempotencyKey: tokenSchema.optional(),
       /** The gateway's reference if its records show that the operation was applied; otherwise `null`. */
       gatewayRef: tokenSchema.nullable(),
       reason: reasonSchema,

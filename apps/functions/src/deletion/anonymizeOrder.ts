@@ -5,6 +5,10 @@ import { getStaffActions } from '../orders/staffActions';
 import type { ServerContext } from '../runtime/context';
 import { queryIds } from '../runtime/documents';
 
+function isOfferMediaKey(key: string): boolean {
+  return key.startsWith('offers/');
+}
+
 /** Removes `userId`, their items and all free text from a closed order. Its amounts and dates remain. */
 export async function anonymizeOrder(
   { firestore }: ServerContext,
@@ -25,13 +29,13 @@ export async function anonymizeOrder(
       sellerId: replaceId(sellerId),
       partyIds: partyIds.map(replaceId),
       dispute: dispute && { ...dispute, reporterId: null, reason: '' },
-      // An offer's id contains its buyer's, and so do the keys of its photos.
+      // The offer and its photos are deleted, and its id contains its buyer's.
       offerId: null,
       items: items.map((item) => ({
         ...item,
-        photoKeys: item.photoKeys.filter((key) => !key.includes(userId)),
+        photoKeys: item.photoKeys.filter((key) => !isOfferMediaKey(key)),
       })),
-      coverKey: coverKey?.includes(userId) ? null : coverKey,
+      coverKey: coverKey && isOfferMediaKey(coverKey) ? null : coverKey,
       ...(sellerId === userId && {
         title: 'Order from a former member',
         items: [],

@@ -3,6 +3,7 @@ import { getUsers } from '../account/users';
 import { getOrders } from '../orders/orders';
 import type { CallableHandler } from '../runtime/context';
 import { findDocument, queryDocuments } from '../runtime/documents';
+import { runUnitOfWork } from '../runtime/unitOfWork';
 import { getScanUsageReference } from '../scan/scanUsage';
 import { getAccountDeletions, getRetainedStateReference } from './deletionRecords';
 import { eraseAccount } from './eraseAccount';
@@ -12,7 +13,7 @@ const RESUME_DELAY_MS = 2 * MINUTE_MS;
 export const deleteAccount: CallableHandler<'deleteAccount'> = async (context) => {
   const { firestore, now } = context;
   const { userId } = context.caller;
-  const openOrders = await firestore.runTransaction(async (transaction) => {
+  const openOrders = await runUnitOfWork(context, async ({ transaction }) => {
     // Checkout reads this document too, so an order cannot appear after the check below.
     const reference = getUsers(firestore).doc(userId);
     const user = await findDocument(reference, transaction);

@@ -66,25 +66,29 @@ async function saveTransition(
 }
 
 /**
- * Applies `event` to an order and to the other order of its trade, with every effect on items,
+ * Applies `events` to an order and to the other order of its trade, with every effect on items,
  * listings, offers and payment operations. Resolves to the ids of the new operations, which the
  * caller executes after the commit.
  */
 export async function applyOrderEvent(
   work: UnitOfWork,
   order: Order,
-  event: OrderEvent,
+  ...events: OrderEvent[]
 ): Promise<string[]> {
   const linkedOrder = order.linkedOrderId ? await readOrder(work, order.linkedOrderId) : undefined;
-  const nextOrder = transitionOrder(order, event, work.now, linkedOrder);
+  let nextOrder = order;
+  let nextLinkedOrder = linkedOrder;
+  for (const event of events) {
+    nextOrder = transitionOrder(nextOrder, event, work.now, nextLinkedOrder);
+    nextLinkedOrder &&= transitionLinkedOrder(nextLinkedOrder, nextOrder, work.now);
+  }
   const transitions: [Order, Order][] = [[order, nextOrder]];
-  if (linkedOrder)
-    transitions.push([linkedOrder, transitionLinkedOrder(linkedOrder, nextOrder, work.now)]);
+  if (linkedOrder && nextLinkedOrder) transitions.push([linkedOrder, nextLinkedOrder]);
 
   const operationIds: string[] = [];
   for (const [previousOrder, changedOrder] of transitions) {
     const { pendingPayment } = await saveTransition(work, previousOrder, changedOrder);
-    if (pendingPayment && !previousOrder.pendingPayment)
+    if (pendingPayment && pendingPayment.operationId !== previousOrder.pendingPayment?.operationId)
       operationIds.push(pendingPayment.operationId);
   }
   return operationIds;

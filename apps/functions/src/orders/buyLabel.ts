@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { canBuyLabel } from '@shelfwyrm/logic';
 import { AppError, type Order, type ShippingService } from '@shelfwyrm/types';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -11,12 +12,19 @@ import { requirePostagePermit } from './createOrder';
 import { getOrderAddresses, readOrder, requireRole } from './orders';
 import { runOrderEvent } from './runOrderEvent';
 
+/** Divides the range of serial numbers, so shards stay disjoint when the numbers wrap. */
+const SERIAL_SHARD_COUNT = 100;
+
+/** The counter is sharded because every label would otherwise contend for one document. */
 function allocateSerialNumber(firestore: Firestore): Promise<number> {
-  const reference = getCollection<{ value: number }>(firestore, 'counters').doc('trackingSerial');
+  const shardIndex = randomInt(SERIAL_SHARD_COUNT);
+  const reference = getCollection<{ value: number }>(firestore, 'counters').doc(
+    `trackingSerial_${shardIndex}`,
+  );
   return firestore.runTransaction(async (transaction) => {
     const value = ((await findDocument(reference, transaction))?.value ?? 0) + 1;
     transaction.set(reference, { value });
-    return value;
+    return value * SERIAL_SHARD_COUNT + shardIndex;
   });
 }
 

@@ -12,7 +12,7 @@ import {
   type PaymentRequest,
   type PaymentResponse,
 } from '@shelfwyrm/types';
-import { readMarketplaceUser, readParties } from '../account/marketplaceAccess';
+import { readParties } from '../account/marketplaceAccess';
 import {
   assertListingAvailable,
   createExchange,
@@ -84,7 +84,7 @@ async function chargeOrder(
       return;
 
     requirePostagePermit(work);
-    await readMarketplaceUser(work, order.buyerId);
+    await readParties(work, order.buyerId, order.sellerId);
     const amountCents = calculateTotalCents(order);
     if (amountCents !== expectedTotalCents) {
       throw new AppError(

@@ -1,4 +1,4 @@
-import { AppError, carrierEventSchema } from '@shelfwyrm/types';
+import { AppError, carrierEventSchema, DELETED_USER_ID } from '@shelfwyrm/types';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
 import type { ServerContext } from '../runtime/context';
@@ -43,5 +43,8 @@ export async function receiveCarrierEvent(
       .limit(1),
   );
   if (!orderId) throw new AppError('not_found', `No order has trackingNumber=${trackingNumber}`);
-  await runOrderEvent(context, orderId, () => ({ type: 'carrier', carrierEvent }));
+  // An event's text can name an address, so an anonymized order stores none.
+  await runOrderEvent(context, orderId, ({ partyIds }) =>
+    partyIds.includes(DELETED_USER_ID) ? null : { type: 'carrier', carrierEvent },
+  );
 }

@@ -10,7 +10,7 @@ import {
 import type { CallableHandler, CallContext } from '../runtime/context';
 import { findDocument, getCollection, readDocument, type Collection } from '../runtime/documents';
 import { runUnitOfWork, type UnitOfWork } from '../runtime/unitOfWork';
-import { readOrder } from './orders';
+import { readOrder, saveOrder } from './orders';
 import { runOrderEvent } from './runOrderEvent';
 
 interface StaffAction {
@@ -65,7 +65,7 @@ export const resolveDispute: CallableHandler<'resolveDispute'> = async (
 /** Records what the gateway's own records show. A settlement that was not applied is sent again under a new key. */
 export const resolvePayment: CallableHandler<'resolvePayment'> = async (
   context,
-  { requestId, operationId, gatewayRef, reason },
+  { requestId, operationId, idempotencyKey, gatewayRef, reason },
 ) => {
   await assertStaff(context);
   await runUnitOfWork(context, async (work) => {
@@ -83,10 +83,11 @@ export const resolvePayment: CallableHandler<'resolvePayment'> = async (
       }))
     )
       return;
-    if (operation.status !== 'pending' || operation.retryAt !== null) {
+    const isStale = idempotencyKey !== undefined && idempotencyKey !== operation.idempotencyKey;
+    if (operation.status !== 'pending' || operation.retryAt !== null || isStale) {
       throw new AppError(
         'order_state_changed',
-        `Operation does not need review: operationId=${operationId}`,
+        `Attempt does not need review: operationId=${operationId} idempotencyKey=${idempotencyKey}`,
       );
     }
 
@@ -102,6 +103,8 @@ export const resolvePayment: CallableHandler<'resolvePayment'> = async (
         startedAt: work.now,
         retryAt: work.now,
       });
+      const pendingPayment = { operationId, kind: operation.kind, needsReview: false };
+      saveOrder(work, { ...order, pendingPayment });
     }
   });
   await executePayment(context, operationId);

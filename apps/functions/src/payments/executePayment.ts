@@ -1,5 +1,7 @@
-import { HOUR_MS } from '@shelfwyrm/logic';
+import { HOUR_MS, isTradeOrder, type OrderEvent } from '@shelfwyrm/logic';
+import type { Order } from '@shelfwyrm/types';
 import * as logger from 'firebase-functions/logger';
+import { getUsers } from '../account/users';
 import type { PaymentGateway, PaymentResult } from '../dependencies';
 import { applyOrderEvent } from '../orders/applyOrderEvent';
 import { readOrder, saveOrder } from '../orders/orders';
@@ -42,13 +44,30 @@ async function callGateway(
 
 async function requestReview(
   work: UnitOfWork,
-  { id, orderId, kind }: PaymentOperation,
+  { id, orderId, kind, idempotencyKey }: PaymentOperation,
 ): Promise<void> {
   updateOperation(work, id, { retryAt: null });
   saveOrder(work, {
     ...(await readOrder(work, orderId)),
-    pendingPayment: { operationId: id, kind, needsReview: true },
+    pendingPayment: { operationId: id, kind, needsReview: true, idempotencyKey },
   });
+}
+
+/** A suspension cannot end an order whose charge is unresolved, so it takes effect with the result. */
+async function applyChargeResult(
+  work: UnitOfWork,
+  order: Order,
+  paymentRef: string | null,
+): Promise<void> {
+  const events: OrderEvent[] = [
+    paymentRef === null ? { type: 'payment_declined' } : { type: 'payment_captured', paymentRef },
+  ];
+  const sellerIds = isTradeOrder(order) ? order.partyIds : [order.sellerId];
+  const sellers = await Promise.all(
+    sellerIds.map((id) => readDocument(getUsers(work.firestore).doc(id), work.transaction)),
+  );
+  if (sellers.some(({ suspended }) => suspended)) events.push({ type: 'moderation' });
+  await applyOrderEvent(work, order, ...events);
 }
 
 /** Records a pending operation's result. A declined settlement is still owed, so it stays pending for staff. */
@@ -70,14 +89,7 @@ export async function recordPaymentResult(
   });
   const order = await readOrder(work, operation.orderId);
   if (operation.kind !== 'charge') saveOrder(work, { ...order, pendingPayment: null });
-  else
-    await applyOrderEvent(
-      work,
-      order,
-      gatewayRef === null
-        ? { type: 'payment_declined' }
-        : { type: 'payment_captured', paymentRef: gatewayRef },
-    );
+  else await applyChargeResult(work, order, gatewayRef);
   return result.status;
 }
 

@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from './context';
 
 /**
@@ -8,6 +8,16 @@ import type { ServerContext } from './context';
 export interface UnitOfWork extends ServerContext {
   transaction: Transaction;
   queueWrite: (write: (transaction: Transaction) => void) => void;
+}
+
+/**
+ * A query that loses a lock conflict can fail with INVALID_ARGUMENT, which the SDK does not retry.
+ * Nothing was committed, so it is rethrown as ABORTED.
+ */
+function rethrowAsRetryable(error: unknown): never {
+  if (error instanceof Error && error.message.includes('Transaction is invalid or closed'))
+    throw Object.assign(new Error(error.message, { cause: error }), { code: GrpcStatus.ABORTED });
+  throw error;
 }
 
 export function runUnitOfWork<Result>(
@@ -20,7 +30,7 @@ export function runUnitOfWork<Result>(
       ...context,
       transaction,
       queueWrite: (write) => writes.push(write),
-    });
+    }).catch(rethrowAsRetryable);
     for (const write of writes) write(transaction);
     return result;
   });
