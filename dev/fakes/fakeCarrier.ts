@@ -10,6 +10,7 @@ interface FakeCarrierEvent {
   text: CarrierEventText;
   id?: string;
   at?: number;
+  signedAt?: Date;
 }
 
 export function signCarrierEvent({
@@ -17,9 +18,9 @@ export function signCarrierEvent({
   text,
   id = randomUUID(),
   at = Date.now(),
+  signedAt = new Date(),
 }: FakeCarrierEvent): { body: string; headers: Record<string, string> } {
   const body = JSON.stringify({ trackingNumber, code: CARRIER_CODE_BY_TEXT[text], text, at });
-  const signedAt = new Date();
   const headers = {
     'content-type': 'application/json',
     'webhook-id': id,

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { executePayment } from '@shelfwyrm/functions/payments/executePayment';
+import { HOUR_MS } from '@shelfwyrm/logic';
+import { beforeAll, expect, it } from 'vitest';
+import { serverDependencies } from '../support/emulators';
+import { callHandler } from '../support/marketplace';
+import {
+  createSale,
+  injectPaymentFault,
+  prepareCheckout,
+  readLedgerMethods,
+  readOrder,
+  suspendUser,
+  tryHandler,
+} from '../support/orders';
+import { createTestAccount } from '../support/testAccounts';
+
+let staff;
+
+beforeAll(async () => {
+  staff = await createTestAccount({ isStaff: true });
+});
+
+const readPendingPayment = async (orderId) => (await readOrder(orderId)).pendingPayment;
+
+async function retryPayment(orderId, delayMs = 0) {
+  const { operationId } = await readPendingPayment(orderId);
+  return executePayment({ ...serverDependencies, now: Date.now() + delayMs }, operationId);
+}
+
+function tryResolution(pendingPayment, gatewayRef, overrides = {}) {
+  const request = { ...pendingPayment, requestId: randomUUID(), gatewayRef, reason: 'Checked' };
+  return tryHandler(staff, 'resolvePayment', request, overrides);
+}
+
+async function createUnresolvedCharge(fault) {
+  const sale = await prepareCheckout();
+  const response = await callHandler(
+    sale.buyer,
+    'checkout',
+    sale.request,
+    injectPaymentFault(fault),
+  );
+  expect(response.outcome).toBe('pending');
+  return sale;
+}
+
+it.each(['timeout_before', 'timeout_after'])('captures once after %s', async (fault) => {
+  const { buyer, orderId } = await createUnresolvedCharge(fault);
+  expect(await tryHandler(buyer, 'cancelOrder', { orderId })).toBe('payment_pending');
+  expect(await tryResolution(await readPendingPayment(orderId), null)).toBe('order_state_changed');
+  expect(await retryPayment(orderId)).toBe('succeeded');
+  expect(await readLedgerMethods(orderId)).toEqual(['capture']);
+});
+
+it.each([
+  ['timeout_before', null, { status: 'pending_payment', wasDeclined: true }],
+  ['timeout_after', 'reference', { status: 'paid_escrow', paymentRef: 'reference' }],
+])('hands a charge to staff 23 hours after %s', async (fault, gatewayRef, expectedFields) => {
+  const { orderId } = await createUnresolvedCharge(fault);
+  expect(await retryPayment(orderId, 23 * HOUR_MS)).toBe('pending');
+  expect(await tryResolution(await readPendingPayment(orderId), gatewayRef)).toBeNull();
+  expect(await readOrder(orderId)).toMatchObject({ ...expectedFields, pendingPayment: null });
+});
+
+it('refunds a charge that resolves after the seller is suspended', async () => {
+  const { seller, orderId } = await createUnresolvedCharge('timeout_after');
+  await suspendUser(staff, seller);
+  await retryPayment(orderId);
+  expect(await readOrder(orderId)).toMatchObject({ status: 'refunded' });
+  await retryPayment(orderId);
+  expect(await readLedgerMethods(orderId)).toEqual(['capture', 'refund']);
+});
+
+it('sends a declined payout again, and refuses a decision about the earlier attempt', async () => {
+  const { buyer, orderId } = await createSale('delivered');
+  await callHandler(buyer, 'confirmReceipt', { orderId }, injectPaymentFault('decline'));
+  const firstAttempt = await readPendingPayment(orderId);
+  expect(await tryResolution(firstAttempt, null, injectPaymentFault('timeout_after'))).toBeNull();
+  expect(await readPendingPayment(orderId)).toMatchObject({ needsReview: false });
+
+  await retryPayment(orderId, 23 * HOUR_MS);
+  expect(await tryResolution(firstAttempt, null)).toBe('order_state_changed');
+  expect(await tryResolution(await readPendingPayment(orderId), 'reference')).toBeNull();
+  expect(await readPendingPayment(orderId)).toBeNull();
+  expect(await readLedgerMethods(orderId)).toEqual(['capture', 'payout']);
+});

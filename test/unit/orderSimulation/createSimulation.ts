@@ -1,0 +1,90 @@
+import { callableHandlers } from '@shelfwyrm/functions/callableHandlers';
+import { createItemDocument } from '@shelfwyrm/functions/inventory/items';
+import { AppError, callableSchemas, createItemContent } from '@shelfwyrm/types';
+import { DEV_CARRIER_WEBHOOK_SECRET } from '../../../dev/fakes/fakeCarrier';
+import { createTraderFields } from '../../../dev/seed/addresses';
+import { createFakePaymentGateway } from '../../fakes/fakePaymentGateway';
+import { createMemoryDatabase } from '../../support/memoryFirestore';
+
+const CITY_BY_USER_ID = { lister: 'portland', buyer: 'chicago', buyer2: 'austin', staff: 'austin' };
+const UNEXPECTED_ERROR_CODES = ['internal', 'not_found', 'invalid_request', 'unauthenticated'];
+
+export const TRADER_IDS = ['lister', 'buyer', 'buyer2'];
+/** Each user starts with this many units of one item, whose name is the user's id. */
+export const INITIAL_QUANTITY = 4;
+
+export class InjectedCrashError extends Error {}
+
+function seedUsers(database) {
+  for (const [id, city] of Object.entries(CITY_BY_USER_ID)) {
+    database.setDocument(`users/${id}`, {
+      ...createTraderFields(id, city),
+      id,
+      country: 'US',
+      payoutAccountId: `account-${id}`,
+      suspended: false,
+      deletionStartedAt: null,
+    });
+    database.setDocument(`publicProfiles/${id}`, { saleCount: 0, tradeCount: 0 });
+    const item = createItemContent({ category: 'miniature', name: id, quantity: INITIAL_QUANTITY });
+    database.setDocument(`users/${id}/items/item`, createItemDocument(id, 'item', item));
+  }
+}
+
+/** Creates a marketplace whose real handlers run against an in-memory database and the fake gateway. */
+export function createSimulation() {
+  const database = createMemoryDatabase();
+  seedUsers(database);
+  let requestCount = 0;
+
+  /** After `effectLimit` commits and gateway calls the invocation has no further effect, as if it had crashed. */
+  function createContext({ effectLimit = Infinity, gatewayFaults = ['none'] }) {
+    let effectCount = 0;
+    let gatewayCallCount = 0;
+    function countEffect() {
+      if (effectCount++ >= effectLimit) throw new InjectedCrashError();
+    }
+    const gateway = createFakePaymentGateway(
+      database.createClient(),
+      () => gatewayFaults[gatewayCallCount++ % gatewayFaults.length],
+    );
+    const { now } = simulation;
+    const createRecorder = (method) => async (instruction) => {
+      countEffect();
+      simulation.gatewayCalls.push({ ...instruction, method, calledAt: now });
+      return gateway[method](instruction);
+    };
+    return {
+      now,
+      firestore: database.createClient(countEffect),
+      paymentGateway: Object.fromEntries(
+        Object.keys(gateway).map((method) => [method, createRecorder(method)]),
+      ),
+      contentModerator: { moderateContent: async () => [] },
+      getPostagePermit: () => ({ permitNumber: '1', mailerId: '999999999', isSample: true }),
+      getCarrierWebhookSecret: () => DEV_CARRIER_WEBHOOK_SECRET,
+    };
+  }
+
+  const simulation = {
+    ...database,
+    now: Date.UTC(2026, 0),
+    gatewayCalls: [],
+    sentInvocations: [],
+    /** Returns an invocation of a callable, with a `requestId` that each repetition reuses. */
+    createCall(userId, name, fields) {
+      const requestId = `request-${++requestCount}`;
+      const request = callableSchemas[name].request.parse({ requestId, ...fields });
+      const caller = { userId, authSubject: userId, isStaff: userId === 'staff' };
+      return (context) => callableHandlers[name]({ ...context, caller }, request);
+    },
+    /** Resolves to `undefined` after a refusal or an injected crash. Any other error rejects. */
+    runInvocation: (invocation, faults = {}) =>
+      invocation(createContext(faults)).catch((error) => {
+        const isRefusal = error instanceof AppError && !UNEXPECTED_ERROR_CODES.includes(error.code);
+        if (!isRefusal && !(error instanceof InjectedCrashError)) throw error;
+      }),
+    runCall: (...parameters) => simulation.runInvocation(simulation.createCall(...parameters)),
+  };
+  return simulation;
+}
