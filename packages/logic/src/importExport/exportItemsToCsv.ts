@@ -24,9 +24,9 @@ export function exportItemsToCsv(items: readonly Item[], armies: readonly Army[]
       field,
       (item) => item[field] && encodeCellText(item[field]),
     ]),
-    ...(['category', 'quantity', 'ownershipStatus', 'condition', 'openedOn'] as const).map(
-      (field): ExportColumn => [field, (item) => item[field]],
-    ),
+    ...(
+      ['colorHex', 'category', 'quantity', 'ownershipStatus', 'condition', 'openedOn'] as const
+    ).map((field): ExportColumn => [field, (item) => item[field]]),
     ['unitPrice', formatPrice],
     ['currencyCode', (item) => item.currencyCode],
     ['army', (item) => encodeCellText(armyNamesById.get(item.armyId) ?? '')],

@@ -1,4 +1,5 @@
 import { CURRENCY_CODES } from '../money';
+import { normalizeNumberText } from '../money/numberSymbols';
 import type { DecimalSeparator } from './importTypes';
 import { parseDecimal } from './parseDecimal';
 
@@ -6,7 +7,7 @@ const KNOWN_CODES = new Set(CURRENCY_CODES);
 /** A shared symbol means the default currency if that is listed, or else the first code. */
 const CODES_BY_SYMBOL = new Map(
   `$ USD CAD AUD NZD MXN SGD HKD TWD ARS CLP COP; € EUR; EURO EUR; EUROS EUR; £ GBP; ¥ JPY CNY;
-  ￥ JPY CNY; 円 JPY; US$ USD; C$ CAD; CA$ CAD; A$ AUD; AU$ AUD; NZ$ NZD; MX$ MXN; HK$ HKD; S$ SGD;
+  円 JPY; US$ USD; C$ CAD; CA$ CAD; A$ AUD; AU$ AUD; NZ$ NZD; MX$ MXN; HK$ HKD; S$ SGD;
   R$ BRL; ZŁ PLN; KČ CZK; FT HUF; ₹ INR; ₩ KRW; ₽ RUB; ₺ TRY; ₴ UAH; ₪ ILS; ₱ PHP; ฿ THB`
     .split(';')
     .map((entry) => {
@@ -15,7 +16,7 @@ const CODES_BY_SYMBOL = new Map(
     }),
 );
 const KRONA_CODES = ['SEK', 'NOK', 'DKK', 'ISK'];
-const AMOUNT_PATTERN = /[+.,]?\d(?:[\d.,'’\s]*\d)?(?:[.,]-|e[+-]?\d+)?/i;
+const AMOUNT_PATTERN = /[+.,]?\d(?:[\d.,' ]*\d)?(?:[.,]-|e[+-]?\d+)?/i;
 const GIFT_PATTERN = /^(free|gift|gifted|present)$/i;
 
 /** Parses an ISO 4217 code or a currency symbol. */
@@ -41,7 +42,9 @@ export function parseHeaderCurrency(header: string, defaultCode: string): string
 
 /** Returns everything but the amount, so a minus sign makes the currency invalid. */
 export function extractCurrencyText(priceText: string): string {
-  return GIFT_PATTERN.test(priceText) ? '' : priceText.replace(AMOUNT_PATTERN, '').trim();
+  return GIFT_PATTERN.test(priceText)
+    ? ''
+    : normalizeNumberText(priceText).replace(AMOUNT_PATTERN, '').trim();
 }
 
 /** Returns the amount in major units. */
@@ -50,5 +53,5 @@ export function parsePriceAmount(
   separator: DecimalSeparator,
 ): number | undefined {
   if (GIFT_PATTERN.test(priceText)) return 0;
-  return parseDecimal(AMOUNT_PATTERN.exec(priceText)?.[0] ?? '', separator);
+  return parseDecimal(AMOUNT_PATTERN.exec(normalizeNumberText(priceText))?.[0] ?? '', separator);
 }

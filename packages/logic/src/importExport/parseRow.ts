@@ -1,7 +1,7 @@
 import type { ItemContent } from '@shelfwyrm/types';
 import { countUsedCells } from '../csv';
 import { getOrCreate } from '../getOrCreate';
-import { decodeCellText } from './cellText';
+import { decodeCellText, encodeCellText } from './cellText';
 import { isHeaderOfField } from './headerSynonyms';
 import { TEXT_FIELDS } from './importFields';
 import { readOwnershipStatus, readQuantity } from './readOwnership';
@@ -40,11 +40,15 @@ function readNotes({ table, row }: RowReader): string | undefined {
   return lines.filter(Boolean).join('\n') || undefined;
 }
 
+function isTruncatedCode({ row }: RowReader, text: string): boolean {
+  return EXPONENT_PATTERN.test(text) && !row.cells.includes(encodeCellText(text));
+}
+
 function readTextValues(reader: RowReader): ParsedRow['values'] {
   const values: ParsedRow['values'] = { name: '' };
   for (const field of TEXT_FIELDS) {
     const text = reader.getText(field);
-    if ((field === 'barcode' || field === 'productCode') && EXPONENT_PATTERN.test(text)) {
+    if ((field === 'barcode' || field === 'productCode') && isTruncatedCode(reader, text)) {
       reader.addNotice(field, 'was left out, because a spreadsheet cut off its digits.');
     } else if (text) {
       values[field] = text;

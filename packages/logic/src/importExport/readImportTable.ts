@@ -61,7 +61,7 @@ function listColumns(header: CsvRow, rows: readonly ImportRow[]): ImportTable['c
 export function readImportTable(bytes: Uint8Array): ImportTable {
   const csvText = decodeFile(bytes);
   const signature = csvText.trimStart().slice(0, SIGNATURE_LENGTH);
-  if (OTHER_FORMAT_PATTERN.test(signature) || signature.includes('\0')) {
+  if (OTHER_FORMAT_PATTERN.test(signature) || /^[^\r\n]*\0/.test(signature)) {
     throw new ImportError('File content is not delimited text', SAVE_AS_CSV_MESSAGE);
   }
   const candidate = findHeader(csvText);

@@ -54,6 +54,13 @@ export function readPrice(
   if (!currencyCode)
     return reader.reportInvalidCell(field, 'a price like 19.99 or 19.99 USD') ?? {};
 
+  if (columnCode && columnCode !== currencyCode) {
+    reader.addNotice(
+      field,
+      `was read as ${currencyCode}, although the row’s currency is ${columnCode}.`,
+    );
+  }
+
   const digitCount = getMinorUnitDigits(currencyCode);
   const amount = reader.readNumber(field, parsePriceAmount, getImpliedSeparator(text, digitCount));
   if (amount === undefined) return {};

@@ -18,10 +18,7 @@ type CategoryRules = readonly (readonly [Category, RegExp])[];
 
 /** Matched against header keys. The first match wins. */
 const SPECIFIC_HEADER_RULES: CategoryRules = [
-  [
-    'board_game',
-    /^(objectname|bgg|boardgame)|players|playercount|play(ing)?time|spieler|joueurs|jugadores/,
-  ],
+  ['board_game', /^(objectname|bgg|boardgame)|player|play(ing)?time|spieler|joueurs|jugadores/],
   ['puzzle', /puzzle|^(numberof)?pieces$|^piececount$/],
   ['book', /isbn|^authors?$|^book(s|title|name)?$|^pages$/],
   ['paint', /^paint(s|name|class|type|line|range|brand|code)?$/],

@@ -85,6 +85,10 @@ export function suggestMapping(samples: readonly ColumnSample[]): (ImportField |
     }
   }
 
+  // Beside an army or a faction, "Game" is the system even if no other column is a name.
+  if (columns.some(({ key }) => key === 'army' || key === 'faction')) {
+    assignField('system', (key) => key === 'game');
+  }
   for (const [field, synonyms] of SYNONYMS_BY_FIELD) {
     for (const synonym of synonyms) {
       assignField(
