@@ -8,6 +8,7 @@ import {
   getCollection,
   type Collection,
 } from '@shelfwyrm/functions/runtime/documents';
+import { runTransaction } from '@shelfwyrm/functions/runtime/unitOfWork';
 import type { Firestore } from 'firebase-admin/firestore';
 
 export type PaymentFault = 'none' | 'decline' | 'timeout_before' | 'timeout_after';
@@ -41,7 +42,7 @@ export function createFakePaymentGateway(
     if (fault === 'timeout_before') throw timeoutError;
 
     const reference = getLedger(firestore).doc(idempotencyKey);
-    const recordedResult = await firestore.runTransaction(async (transaction) => {
+    const recordedResult = await runTransaction(firestore, async (transaction) => {
       const entry = await findDocument(reference, transaction);
       if (entry) return entry.result;
       const result: PaymentResult =

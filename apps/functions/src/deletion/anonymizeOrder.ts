@@ -4,6 +4,7 @@ import { getOrderAddresses, getOrders, readOrder } from '../orders/orders';
 import { getStaffActions } from '../orders/staffActions';
 import type { ServerContext } from '../runtime/context';
 import { queryIds } from '../runtime/documents';
+import { runTransaction } from '../runtime/unitOfWork';
 
 function isOfferMediaKey(key: string): boolean {
   return key.startsWith('offers/');
@@ -19,7 +20,7 @@ export async function anonymizeOrder(
   const staffActionIds = await queryIds(staffActions);
   const replaceId = (id: string): string => (id === userId ? DELETED_USER_ID : id);
 
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(firestore, async (transaction) => {
     const { buyerId, sellerId, partyIds, dispute, labelUrl, items, coverKey } = await readOrder(
       { firestore, transaction },
       orderId,

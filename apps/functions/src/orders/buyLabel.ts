@@ -6,6 +6,7 @@ import { readActiveUser } from '../account/users';
 import { getMediaReference } from '../media/mediaRepository';
 import type { CallableHandler, ServerContext } from '../runtime/context';
 import { findDocument, getCollection, readDocument } from '../runtime/documents';
+import { runTransaction } from '../runtime/unitOfWork';
 import { renderLabel } from '../shipping/label/renderLabel';
 import { createTrackingNumber } from '../shipping/trackingNumber';
 import { requirePostagePermit } from './createOrder';
@@ -21,7 +22,7 @@ function allocateSerialNumber(firestore: Firestore): Promise<number> {
   const reference = getCollection<{ value: number }>(firestore, 'counters').doc(
     `trackingSerial_${shardIndex}`,
   );
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const value = ((await findDocument(reference, transaction))?.value ?? 0) + 1;
     transaction.set(reference, { value });
     return value * SERIAL_SHARD_COUNT + shardIndex;

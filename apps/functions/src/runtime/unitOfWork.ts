@@ -1,4 +1,4 @@
-import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
+import { GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from './context';
 
 /**
@@ -11,7 +11,7 @@ export interface UnitOfWork extends ServerContext {
 }
 
 /**
- * A query that loses a lock conflict can fail with INVALID_ARGUMENT, which the SDK does not retry.
+ * A read that loses a lock conflict can fail with INVALID_ARGUMENT, which the SDK does not retry.
  * Nothing was committed, so it is rethrown as ABORTED.
  */
 function rethrowAsRetryable(error: unknown): never {
@@ -20,17 +20,24 @@ function rethrowAsRetryable(error: unknown): never {
   throw error;
 }
 
+export function runTransaction<Result>(
+  firestore: Firestore,
+  task: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return firestore.runTransaction((transaction) => task(transaction).catch(rethrowAsRetryable));
+}
+
 export function runUnitOfWork<Result>(
   context: ServerContext,
   task: (work: UnitOfWork) => Promise<Result>,
 ): Promise<Result> {
-  return context.firestore.runTransaction(async (transaction) => {
+  return runTransaction(context.firestore, async (transaction) => {
     const writes: ((transaction: Transaction) => void)[] = [];
     const result = await task({
       ...context,
       transaction,
       queueWrite: (write) => writes.push(write),
-    }).catch(rethrowAsRetryable);
+    });
     for (const write of writes) write(transaction);
     return result;
   });
