@@ -90,6 +90,7 @@ describe('suggestImportOptions', () => {
       'book',
       ['name', 'notes', 'barcode', 'ownershipStatus'],
     ],
+    ['Title,Pages,0\nAtlas,300,', 'book', ['name', null, null]],
     ['Title,Brand\nHarbour,Ravensburger', 'puzzle', ['name', 'brand']],
   ])('maps %j', (csvText, category, mapping) => {
     expect(suggestImportOptions(readCsv(csvText), 'USD')).toMatchObject({ category, mapping });

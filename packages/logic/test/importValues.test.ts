@@ -49,6 +49,18 @@ describe('rows', () => {
     );
   });
 
+  it.each([
+    ['Unit', { unassembled: 0, assembled: 0, primed: 0, painted: 1 }],
+    ['Puzzle', null],
+  ])('reads a status column that mixes progress and ownership: %s', (header, stageCounts) => {
+    expect(
+      importContents(`${header},Status\nA,Done\nB,Done\nC,Done\nD,Wishlist\nE,Sold`),
+    ).toMatchObject([
+      ...Array(3).fill({ ownershipStatus: 'owned', stageCounts }),
+      { ownershipStatus: 'wishlist', stageCounts: null, notes: null },
+    ]);
+  });
+
   it('reads counts and marks in an owned column', () => {
     const contents = importContents(createColumnCsv('Owned', ['3', 'x', '', '0', 'no']));
     expect(contents.map(({ quantity }) => quantity)).toEqual([3, 1]);

@@ -73,14 +73,22 @@ function preferMatches(
 
 function findColor(index: PaintIndex, query: PaintKeys): string | null {
   const codeMatches = index.get(createIndexKey(query, 'code')) ?? [];
-  const nameMatches = (index.get(createIndexKey(query, 'name')) ?? []).filter(
+  const nameMatches = index.get(createIndexKey(query, 'name')) ?? [];
+  // Catalogs omit the brand's code prefix: "046" for "MPA-046".
+  const suffixMatches = nameMatches.filter(
+    ({ code }) =>
+      code && query.code.endsWith(code) && !/\d/.test(query.code.slice(0, -code.length)),
+  );
+  const lineMatches = nameMatches.filter(
     // Sheets abbreviate lines: "Air" for "Warpaints Air".
     ({ line }) => line.includes(query.line) || query.line.includes(line),
   );
   return (
     selectColor(preferMatches(preferMatches(codeMatches, query, 'name'), query, 'line'), [
       'name',
-    ]) ?? selectColor(preferMatches(nameMatches, query, 'line'), ['line', 'code'])
+    ]) ??
+    selectColor(suffixMatches, ['line']) ??
+    selectColor(preferMatches(lineMatches, query, 'line'), ['line', 'code'])
   );
 }
 

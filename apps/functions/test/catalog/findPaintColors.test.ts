@@ -18,6 +18,8 @@ it.each([
   [{ brand: 'Army Painter', name: 'Rust' }, '#333333'],
   [{ brand: 'Army Painter', name: 'Rust', line: 'Air' }, '#333333'],
   [{ brand: 'Acme', name: 'Chalk', productCode: '1' }, '#444444'],
+  [{ brand: 'Acme', name: 'Soot', productCode: 'AC-01' }, '#555555'],
+  [{ brand: 'Acme', name: 'Soot', productCode: 'AC-21' }, null],
   [{ brand: 'Acme', name: 'Other', productCode: '1' }, null],
   [{ brand: 'Acme', name: 'Soot' }, null],
   [{ brand: 'Army Painter', name: 'Rust', line: 'Speedpaint' }, null],

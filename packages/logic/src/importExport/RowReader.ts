@@ -10,6 +10,7 @@ const MAX_QUOTED_LENGTH = 80;
 const DETAIL_FIELDS: readonly ImportField[] = [
   'category',
   'condition',
+  'ownershipStatus',
   'paintingStage',
   'unassembled',
   'assembled',

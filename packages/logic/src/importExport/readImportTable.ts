@@ -30,6 +30,11 @@ function decodeFile(bytes: Uint8Array): string {
   }
 }
 
+function isDataRow({ cells }: CsvRow): boolean {
+  const hasCell = (pattern: RegExp): boolean => cells.some((cell) => pattern.test(cell.trim()));
+  return hasCell(/^\d{1,3}([.,]\d+)?$/) && !hasCell(/(name|title)$/i);
+}
+
 function addRowNumbers(rows: readonly CsvRow[]): (CsvRow & ImportRow)[] {
   let lineBreakCount = 0;
   return rows.map(({ cells, lineNumber, syntaxError }) => {
@@ -69,7 +74,7 @@ export function readImportTable(bytes: Uint8Array): ImportTable {
 
   const { header, delimiter, knownHeaderCount } = candidate;
   const isRecognized = knownHeaderCount >= MIN_KNOWN_HEADER_COUNT;
-  if (!isRecognized && header.cells.some((cell) => /^\d{1,3}([.,]\d+)?$/.test(cell.trim()))) {
+  if (!isRecognized && isDataRow(header)) {
     throw new ImportError(
       `Header row contains a number: lineNumber=${header.lineNumber}`,
       'This file has no headings. Add a first row that names each column, such as Name, Brand and Quantity.',

@@ -5,7 +5,7 @@ import type { ImportField } from './importFields';
 import { parseCount } from './parseDecimal';
 import type { RowReader } from './RowReader';
 import type { TableReader } from './TableReader';
-import { isMissingValue, parseBoolean, parseOwnership } from './valueSynonyms';
+import { isMissingValue, isUnownedStatus, parseBoolean, parseOwnership } from './valueSynonyms';
 
 const PREVIOUSLY_OWNED_REASON = 'Marked as previously owned.';
 const NOT_OWNED_REASON = 'Not marked as owned or on your wishlist.';
@@ -50,14 +50,18 @@ export function readQuantity(reader: RowReader): number | undefined {
   return reader.readCount('quantity') ?? (hasOwnedCount ? reader.readCount('isOwned') : undefined);
 }
 
+function selectStatusField(reader: RowReader): ImportField {
+  if (isUnownedStatus(reader.getText('paintingStage'))) return 'paintingStage';
+  const ownedText = reader.getValueText('isOwned');
+  return ownedText && parseFlag(ownedText) === undefined ? 'isOwned' : 'ownershipStatus';
+}
+
 /** Rejects a row that is neither owned nor on the wishlist. */
 export function readOwnershipStatus(
   reader: RowReader,
   quantity: number | undefined,
 ): OwnershipStatus | undefined {
-  const ownedText = reader.getValueText('isOwned');
-  const statusField =
-    ownedText && parseFlag(ownedText) === undefined ? 'isOwned' : 'ownershipStatus';
+  const statusField = selectStatusField(reader);
   const status = reader.readValue(statusField, parseOwnership, '“owned” or “wishlist”');
   if (status === 'previouslyOwned') return reader.rejectRow(statusField, PREVIOUSLY_OWNED_REASON);
   if (status === 'notOwned') return reader.rejectRow(statusField, NOT_OWNED_REASON);

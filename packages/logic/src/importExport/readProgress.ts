@@ -3,7 +3,7 @@ import { getOrCreate } from '../getOrCreate';
 import { parseCount } from './parseDecimal';
 import type { RowReader } from './RowReader';
 import type { TableReader } from './TableReader';
-import { parseBoolean, parsePaintingStage } from './valueSynonyms';
+import { isUnownedStatus, parseBoolean, parsePaintingStage } from './valueSynonyms';
 
 /** One stage for every unit, or a count per stage. */
 export type PaintingProgress = PaintingStage | StageCounts;
@@ -51,7 +51,9 @@ export function readProgress(
   reader: RowReader,
   quantity: number | undefined,
 ): PaintingProgress | undefined {
-  let commonStage = reader.readValue('paintingStage', parsePaintingStage);
+  let commonStage = isUnownedStatus(reader.getText('paintingStage'))
+    ? undefined
+    : reader.readValue('paintingStage', parsePaintingStage);
   let counts: StageCounts | undefined;
   for (const stage of STAGES) {
     const text = reader.getValueText(stage);

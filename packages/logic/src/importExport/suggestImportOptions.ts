@@ -13,6 +13,10 @@ import type { ImportOptions, ImportTable } from './importTypes';
 import { type ColumnSample, hasMostly, suggestMapping } from './suggestMapping';
 
 const SAMPLE_VALUE_COUNT = 200;
+const PROGRESS_FIELDS: readonly ImportField[] = ['paintingStage', ...paintingStageSchema.options];
+/** Painting stages that also describe a puzzle or a book. */
+const GENERIC_PROGRESS_PATTERN =
+  /^(done|completed?|finished|in progress|(not )?started|in ?box|sealed|backlog|wishlist|sold)$/i;
 
 type CategoryRules = readonly (readonly [Category, RegExp])[];
 
@@ -21,8 +25,11 @@ const SPECIFIC_HEADER_RULES: CategoryRules = [
   ['board_game', /^(objectname|bgg|boardgame)|player|play(ing)?time|spieler|joueurs|jugadores/],
   ['puzzle', /puzzle|^(numberof)?pieces$|^piececount$/],
   ['book', /isbn|^authors?$|^book(s|title|name)?$|^pages$/],
+  [
+    'miniature',
+    /^(mini|miniature|model|unit|figure|kit)(s|name|count)?$|^(basesize|sculptor|warscroll|datasheet)$/,
+  ],
   ['paint', /^paint(s|name|class|type|line|range|brand|code)?$/],
-  ['miniature', /^(mini|miniature|model|unit|figure|kit)(s|name|count)?$|^(basesize|sculptor)$/],
 ];
 const GENERAL_HEADER_RULES: CategoryRules = [
   ['board_game', /^(games?|gamename|gametitle|spiel|jeu|juego|designers?)$/],
@@ -60,7 +67,11 @@ function suggestCategory(
   const headerCategory = matchHeaders(SPECIFIC_HEADER_RULES);
   if (headerCategory) return headerCategory;
   if (listValues('colorHex', 'capacity').length > 0) return 'paint';
-  if (listValues('army', 'faction', 'paintingStage', ...paintingStageSchema.options).length > 0)
+  if (
+    listValues('army', 'faction', ...PROGRESS_FIELDS).some(
+      (text) => !GENERIC_PROGRESS_PATTERN.test(text),
+    )
+  )
     return 'miniature';
   if (hasMostly(listValues('brand'), findPaintBrand)) return 'paint';
 
@@ -75,10 +86,13 @@ function suggestCategory(
 
 export function suggestImportOptions(table: ImportTable, currencyCode: string): ImportOptions {
   const samples = sampleColumns(table);
-  const mapping = suggestMapping(samples);
+  const fullMapping = suggestMapping(samples);
+  const category = suggestCategory(samples, fullMapping);
+  const mayHaveMiniatures = category === 'miniature' || fullMapping.includes('category');
+  const mapping = mayHaveMiniatures ? fullMapping : suggestMapping(samples, PROGRESS_FIELDS);
   return {
     mapping,
-    category: suggestCategory(samples, mapping),
+    category,
     currencyCode,
     dateOrder: null,
     decimalSeparator: null,

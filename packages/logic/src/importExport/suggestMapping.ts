@@ -3,6 +3,7 @@ import type { ImportField } from './importFields';
 import { parseCount } from './parseDecimal';
 import { parseFlag } from './readOwnership';
 import {
+  isUnownedStatus,
   parseBoolean,
   parseCategory,
   parseColorHex,
@@ -63,7 +64,10 @@ function acceptsValues(
 }
 
 /** Assigns to each field the column with its most preferred synonym. Empty columns are ignored. */
-export function suggestMapping(samples: readonly ColumnSample[]): (ImportField | null)[] {
+export function suggestMapping(
+  samples: readonly ColumnSample[],
+  excludedFields: readonly ImportField[] = [],
+): (ImportField | null)[] {
   const mapping = samples.map((): ImportField | null => null);
   const allColumns = samples.map(({ header, values }, index) => ({
     key: createHeaderKey(header),
@@ -79,6 +83,7 @@ export function suggestMapping(samples: readonly ColumnSample[]): (ImportField |
     field: ImportField,
     isMatch: (key: string, values: string[]) => boolean,
   ): void {
+    if (excludedFields.includes(field)) return;
     for (const { key, values, index } of columns) {
       if (mapping[index] || !isMatch(key, values)) continue;
       if (MULTI_COLUMN_FIELDS.includes(field) || !mapping.includes(field)) mapping[index] = field;
@@ -104,6 +109,10 @@ export function suggestMapping(samples: readonly ColumnSample[]): (ImportField |
     (key, values) =>
       /^(type|category|class)$/.test(key) &&
       hasMostly(values, (text) => PAINT_LINE_PATTERN.test(text)),
+  );
+  assignField(
+    'ownershipStatus',
+    (key, values) => /^stat(us|e)$/.test(key) && values.some(isUnownedStatus),
   );
   assignField('notes', (key) => DETAIL_KEY_PATTERN.test(key));
   return mapping;

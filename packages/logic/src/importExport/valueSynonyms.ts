@@ -35,7 +35,7 @@ export const parseCondition = createValueParser<Condition>({
   new_sealed:
     'sealed, factory sealed, unopened, new in box, new in shrink, in shrink, nib, bnib, nis, misb',
   new_open:
-    'new opened, new, opened, open, open box, mint, unused, unplayed, unpunched, new on sprue, nos, neu, neuf',
+    'new opened, new, brand new, opened, open, open box, mint, unused, unplayed, unpunched, new on sprue, nos, neu, neuf',
   used: 'like new, near mint, excellent, very good, good, fine, fair, acceptable, played, worn, second hand, pre-owned, gebraucht',
   painted: 'pro painted, pre-painted',
   damaged: 'broken, poor, incomplete, missing pieces, missing parts, dried, dried out',
@@ -60,6 +60,13 @@ export const parseOwnership = createValueParser<OwnershipStatus | 'previouslyOwn
   previouslyOwned: 'prev owned, sold, traded, given away',
   notOwned: 'unowned, no, out of stock, ordered, on order, preordered',
 });
+
+/** Whether `text` is a status such as "Wishlist" or "Sold", which sheets mix with other statuses. */
+export function isUnownedStatus(text: string): boolean {
+  return (
+    text !== '' && (parseOwnership(text) ?? 'owned') !== 'owned' && parseBoolean(text) === undefined
+  );
+}
 
 export const parseSource = createValueParser<ItemContent['source']>({
   scan: 'scanned',
