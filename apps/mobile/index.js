@@ -1,8 +1,8 @@
 import 'react-native-get-random-values';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { App } from '@/App';
 import { createHttpMediaStore } from '@/api/httpMediaStore';
+import { App } from '@/App';
 import { parseConfig } from '@/platform/native/config';
 import { createNativePlatform } from '@/platform/native/createNativePlatform';
 import { initializeFirebase } from '@/platform/native/firebase';

@@ -1,22 +1,23 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getCountry, getCurrencies } from 'react-native-localize';
 import type { Platform } from '@/platform/types';
+import { createFakeBilling } from '../fakes/fakeBilling';
+import { createFakePaymentCollector } from '../fakes/fakePaymentCollector';
 import { camera } from './adapters/camera';
 import { files } from './adapters/files';
 import { googleSignIn } from './adapters/googleSignIn';
 import { imageResizer } from './adapters/imageResizer';
 import { network } from './adapters/network';
 import { photoPicker, pickDocument } from './adapters/pickers';
-import { createFakeBilling } from '../fakes/fakeBilling';
-import { showChoiceDialog } from './adapters/showChoiceDialog';
-import { createFakePaymentCollector } from '../fakes/fakePaymentCollector';
 import { shareFile } from './adapters/shareFile';
+import { showChoiceDialog } from './adapters/showChoiceDialog';
 
 export function createBrowserPlatform(): Platform {
   const storage = createAsyncStorage('shelfwyrm');
   return {
     googleSignIn,
     paymentCollector: createFakePaymentCollector(showChoiceDialog),
+    supportEmail: 'support@example.com',
     billing: createFakeBilling(storage, showChoiceDialog),
     storage,
     network,

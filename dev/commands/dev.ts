@@ -1,11 +1,11 @@
 import { serveLivePreview } from '../browser/previewServer';
+import { sendDevCommand } from '../control/devCommands';
 import { DEV_PORT_OFFSET, readPortOffset } from '../emulators/portOffset';
 import { getPorts, getPreviewUrl } from '../emulators/ports';
 import { startEmulators } from '../emulators/startEmulators';
 import { DEV_DATA_DIRECTORY } from '../paths';
 import { seedEmulators } from '../seed/seedEmulators';
 import { runCommand, waitForInterrupt } from './runCommand';
-import { sendDevCommand } from '../control/devCommands';
 
 const DEADLINE_INTERVAL_MS = 20_000;
 

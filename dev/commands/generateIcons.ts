@@ -1,7 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { PALETTES, LOGO } from '@shelfwyrm/tokens';
+import { LOGO, PALETTES } from '@shelfwyrm/tokens';
 import { execa } from 'execa';
 import sharp from 'sharp';
 import { MOBILE_DIRECTORY } from '../native/mobileProject';

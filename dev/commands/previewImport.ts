@@ -5,11 +5,11 @@ import {
   CURRENCY_CODES,
   IMPORT_FIELDS,
   ImportError,
-  type ImportOptions,
-  type ImportTable,
   planImport,
   readImportTable,
   suggestImportOptions,
+  type ImportOptions,
+  type ImportTable,
 } from '@shelfwyrm/logic';
 import { categorySchema } from '@shelfwyrm/types';
 

@@ -2,8 +2,8 @@ import { DAY_MS } from '@shelfwyrm/logic';
 import { productIdSchema, type ProductId } from '@shelfwyrm/types';
 import { createId } from '@/lib/createId';
 import type { Billing, KeyValueStorage } from '@/platform/types';
-import { createFakeReceipt, parseFakeReceipt } from './fakeReceiptVerifier';
 import type { ShowChoiceDialog } from './choiceDialog';
+import { createFakeReceipt, parseFakeReceipt } from './fakeReceiptVerifier';
 
 const STORAGE_KEY = 'fakeBilling/receipts';
 

@@ -1,12 +1,12 @@
 import { createBaseDependencies } from '@shelfwyrm/functions/createBaseDependencies';
 import type { ServerDependencies } from '@shelfwyrm/functions/dependencies';
-import type { App } from 'firebase-admin/app';
-import { createAdjustableClock, readFaults } from './devSettings';
-import { injectScanFaults } from './scanFaults';
-import { fakeReceiptVerifier } from '../fakes/fakeReceiptVerifier';
 import { readOrder } from '@shelfwyrm/functions/orders/orders';
+import type { App } from 'firebase-admin/app';
 import { createFakePaymentGateway } from '../../test/fakes/fakePaymentGateway';
 import { DEV_CARRIER_WEBHOOK_SECRET } from '../fakes/fakeCarrier';
+import { fakeReceiptVerifier } from '../fakes/fakeReceiptVerifier';
+import { createAdjustableClock, readFaults } from './devSettings';
+import { injectScanFaults } from './scanFaults';
 
 const SCAN_TIMEOUT_MS = 12_000;
 

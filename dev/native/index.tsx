@@ -1,18 +1,18 @@
 import 'react-native-get-random-values';
 import { registerRootComponent } from 'expo';
+import { createHttpMediaStore } from '@/api/httpMediaStore';
 import { App } from '@/App';
 import type { AppDependencies } from '@/AppDependencies';
-import { createHttpMediaStore } from '@/api/httpMediaStore';
 import { createDeviceAdapters } from '@/platform/native/createNativePlatform';
 import { initializeFirebase } from '@/platform/native/firebase';
 import { sendHttpRequest } from '@/platform/native/httpTransport';
 import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../emulators/connectEmulators';
 import { getFunctionsOrigin, getPorts } from '../emulators/ports';
+import { createFakeBilling } from '../fakes/fakeBilling';
+import { createFakePaymentCollector } from '../fakes/fakePaymentCollector';
+import { showChoiceDialog } from './showChoiceDialog';
 import { testGoogleSignIn } from './testLogin';
 import { TestLoginChooser } from './TestLoginChooser';
-import { createFakeBilling } from '../fakes/fakeBilling';
-import { showChoiceDialog } from './showChoiceDialog';
-import { createFakePaymentCollector } from '../fakes/fakePaymentCollector';
 
 const ports = getPorts(0);
 const functionsOrigin = getFunctionsOrigin(ports);
@@ -25,6 +25,7 @@ const dependencies: AppDependencies = {
     ...deviceAdapters,
     googleSignIn: testGoogleSignIn,
     paymentCollector: createFakePaymentCollector(showChoiceDialog),
+    supportEmail: 'support@example.com',
     billing: createFakeBilling(deviceAdapters.storage, showChoiceDialog),
   },
   firebase,

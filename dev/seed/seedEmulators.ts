@@ -5,6 +5,7 @@ import { TEST_ACCOUNTS_BY_ID } from '../accounts';
 import { connectAdminApp } from '../emulators/adminApp';
 import type { Ports } from '../emulators/ports';
 import { createDevDependencies } from '../functions/createDevDependencies';
+import { createTraderFields } from './addresses';
 import {
   BUYER_COLLECTION,
   CANADIAN_COLLECTION,
@@ -14,7 +15,6 @@ import {
 import { createAccount } from './createAccount';
 import { seedCollection } from './seedCollection';
 import { seedMarketplace } from './seedMarketplace';
-import { createTraderFields } from './addresses';
 import { seedOrders } from './seedOrders';
 
 const THIRD_PARTY = { id: 'third-party', displayName: 'Priya Nair' };

@@ -57,7 +57,6 @@ export async function seedOrders({ seller, buyer, thirdParty }: SeedTraders): Pr
   for (const { from, to, name, ...rating } of ratedSales) {
     const orderId = await seedSale(from, to, await seedListing(from, name, 5000), 'completed');
     await rateOrder(to, { orderId, ...rating });
-    await rateOrder(from, { orderId, stars: 5, comment: 'Paid straight away.' });
   }
   await seedSale(seller, buyer, await seedListing(seller, 'Cascadia', 3000), 'paid_escrow');
   await seedSale(

@@ -1,5 +1,5 @@
-import { createTestItem } from '../support/items';
 import { createPhotoFile } from '../support/images';
+import { createTestItem } from '../support/items';
 import { createTestAccount } from '../support/testAccounts';
 import { expect, test } from './support/fixtures';
 import { expectPhotoLoaded } from './support/flows';

@@ -1,7 +1,7 @@
-import { createPhotoFile } from '../support/images';
-import { readLiveItems } from '../support/items';
 import { writeFaults } from '../../dev/functions/devSettings';
 import { adminFirestore } from '../support/emulators';
+import { createPhotoFile } from '../support/images';
+import { readLiveItems } from '../support/items';
 import { expect, test } from './support/fixtures';
 import { openScan, saveItem } from './support/flows';
 

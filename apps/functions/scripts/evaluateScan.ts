@@ -2,13 +2,13 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { createScanIdentifier } from '../src/scan/recognition/createScanIdentifier';
-import { type Label, readLabels } from './evaluation/labels';
+import { readLabels, type Label } from './evaluation/labels';
 import { loadEvaluationCatalog } from './evaluation/loadEvaluationCatalog';
 import {
   calculatePercentile,
+  scoreOutcomes,
   type Outcome,
   type Score,
-  scoreOutcomes,
 } from './evaluation/scoreOutcomes';
 
 const USAGE =

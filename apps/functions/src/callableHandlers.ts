@@ -1,16 +1,18 @@
 import { createProfile } from './account/createProfile';
 import { getServerTime } from './account/getServerTime';
-import { redeemPurchase } from './billing/redeemPurchase';
-import { suggestProducts } from './catalog/suggestProducts';
-import { validateAddress } from './shipping/addresses';
 import { registerPayoutAccount } from './account/registerPayoutAccount';
+import { redeemPurchase } from './billing/redeemPurchase';
+import { findPaintColors } from './catalog/findPaintColors';
+import { suggestProducts } from './catalog/suggestProducts';
+import { deleteAccount } from './deletion/deleteAccount';
 import { createListing } from './listings/createListing';
 import { changeListingPrice, endListing } from './listings/editListing';
-import { counterOffer, makeOffer } from './offers/proposeTerms';
-import { acceptOffer, declineOffer } from './offers/answerOffer';
-import { markOfferRead } from './offers/unreadState';
 import { createReport } from './moderation/createReport';
 import { moderateTarget, undoModeration } from './moderation/moderateTarget';
+import { acceptOffer, declineOffer } from './offers/answerOffer';
+import { counterOffer, makeOffer } from './offers/proposeTerms';
+import { markOfferRead } from './offers/unreadState';
+import { buyLabel } from './orders/buyLabel';
 import { checkout, getCheckoutQuote, payOrder } from './orders/checkout';
 import {
   cancelOrder,
@@ -19,13 +21,11 @@ import {
   getDeliveryAddress,
   getRates,
 } from './orders/partyActions';
-import { buyLabel } from './orders/buyLabel';
 import { resolveDispute, resolvePayment } from './orders/staffActions';
 import { rateOrder } from './ratings/rateOrder';
-import { deleteAccount } from './deletion/deleteAccount';
-import { findPaintColors } from './catalog/findPaintColors';
 import type { CallableHandlers } from './runtime/context';
 import { identifyScan } from './scan/identifyScan';
+import { validateAddress } from './shipping/addresses';
 
 export const callableHandlers: CallableHandlers = {
   createProfile,

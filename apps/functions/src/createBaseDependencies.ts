@@ -3,8 +3,8 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createCatalogLoader } from './catalog/catalogLoader';
 import type { BaseDependencies } from './dependencies';
-import { createScanIdentifier } from './scan/recognition/createScanIdentifier';
 import { createContentModerator } from './moderation/content/createContentModerator';
+import { createScanIdentifier } from './scan/recognition/createScanIdentifier';
 
 const SCAN_TIMEOUT_MS = 25_000;
 

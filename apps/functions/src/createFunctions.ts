@@ -9,11 +9,11 @@ import { handleMediaRequest } from './media/handleMediaRequest';
 import { applySuspension } from './moderation/applySuspension';
 import { refreshListingVisibility } from './moderation/refreshListingVisibility';
 import { markOfferUnread } from './offers/unreadState';
+import { receiveCarrierEvent } from './orders/receiveCarrierEvent';
 import { processDeadlines } from './processDeadlines';
 import { createServerContext } from './runtime/createContext';
 import { defineCallables } from './runtime/defineCallables';
 import { defineAuthenticatedEndpoint, defineEndpoint } from './runtime/defineEndpoint';
-import { receiveCarrierEvent } from './orders/receiveCarrierEvent';
 
 const INFERENCE_OPTIONS = { memory: '2GiB', cpu: 2, concurrency: 2 } satisfies HttpsOptions;
 const CATALOG_OPTIONS = { memory: '1GiB' } satisfies HttpsOptions;

@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { initializeApp } from 'firebase-admin/app';
+import { setGlobalOptions } from 'firebase-functions/options';
 import { createBaseDependencies } from './createBaseDependencies';
 import { createFunctions } from './createFunctions';
-import { setGlobalOptions } from 'firebase-functions/options';
 import { operatorSettings, SECRETS } from './operatorSettings';
 
 // The build copies the catalog beside the bundle.

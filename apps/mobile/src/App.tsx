@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { BackendContext } from '@/api/BackendContext';
 import { createCallableClient } from '@/api/callableClient';
 import { bindConnectivity, createQueryClient } from '@/api/queryClient';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/ToastHost';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ThemeProvider } from '@/navigation/ThemeProvider';
@@ -36,7 +37,9 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactN
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
                 <ThemeProvider>
-                  <RootNavigator />
+                  <ErrorBoundary>
+                    <RootNavigator />
+                  </ErrorBoundary>
                   <ToastHost />
                 </ThemeProvider>
               </KeyboardProvider>

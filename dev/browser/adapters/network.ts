@@ -1,5 +1,5 @@
-import type { NetworkMonitor } from '@/platform/types';
 import { createStore } from 'zustand/vanilla';
+import type { NetworkMonitor } from '@/platform/types';
 import { usePreviewSettings } from '../previewSettings';
 
 function readIsOnline(): boolean {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { renderRoot } from '../renderRoot';
 import { AccountControls } from './AccountControls';
 import { FaultControls } from './FaultControls';
-import { usePanelStatus } from './panelStatus';
 import { OrderControls } from './OrderControls';
+import { usePanelStatus } from './panelStatus';
 
 function DevPanel(): ReactNode {
   return (

@@ -1,7 +1,7 @@
 import type { ProductFields } from '@shelfwyrm/types';
+import { getOrCreate } from './getOrCreate';
 import { tokenizeText } from './text';
 import { normalizePaintBrand } from './vocabulary';
-import { getOrCreate } from './getOrCreate';
 
 const DISTINGUISHING_FIELDS = [
   'brand',

@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 import { accountCallables } from './account';
-import { catalogCallables } from './catalog';
-import { billingCallables } from './billing';
 import { addressCallables } from './address';
+import { billingCallables } from './billing';
+import { catalogCallables } from './catalog';
 import { listingCallables } from './listings';
 import { moderationCallables } from './moderation';
 import { offerCallables } from './offers';

@@ -53,6 +53,7 @@ export const errorCodeSchema = z.enum([
   'rate_unavailable',
   'inventory_incomplete',
   'import_too_large',
+  'save_interrupted',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

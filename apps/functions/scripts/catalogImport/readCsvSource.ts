@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { CATALOG_FILE_NAMES } from '../../src/catalog/catalogRowSchemas';
 import { parseCatalogFile } from '../../src/catalog/parseCatalogFile';
-import { type CatalogSource, readUtf8File } from './catalogSource';
+import { readUtf8File, type CatalogSource } from './catalogSource';
 
 export async function readCsvSource(filePaths: readonly string[]): Promise<CatalogSource> {
   const source: CatalogSource = { files: [], errors: [], warnings: [] };

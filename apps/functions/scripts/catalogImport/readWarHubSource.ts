@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { z } from 'zod';
 import type { CatalogFileName } from '../../src/catalog/catalogRowSchemas';
 import { formatIssues, parseCatalogRow } from '../../src/catalog/parseCatalogFile';
-import { type CatalogSource, readUtf8File } from './catalogSource';
+import { readUtf8File, type CatalogSource } from './catalogSource';
 import { WARHUB_RECORD_SCHEMAS } from './warHubSchemas';
 
 const SUPPORTED_SCHEMA_VERSION = '1.1';

@@ -1,7 +1,7 @@
 import { mkdtemp, realpath, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { type Catalog, createCatalogLoader } from '../../src/catalog/catalogLoader';
+import { createCatalogLoader, type Catalog } from '../../src/catalog/catalogLoader';
 
 const STARTER_DIRECTORY = path.join(import.meta.dirname, '../../catalog/starter');
 

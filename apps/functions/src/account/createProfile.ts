@@ -1,9 +1,9 @@
 import type { User } from '@shelfwyrm/types';
+import { restoreRetainedState } from '../deletion/restoreRetainedState';
 import type { CallableHandler } from '../runtime/context';
 import { findDocument } from '../runtime/documents';
-import { getPublicProfiles, getUsers } from './users';
-import { restoreRetainedState } from '../deletion/restoreRetainedState';
 import { runUnitOfWork } from '../runtime/unitOfWork';
+import { getPublicProfiles, getUsers } from './users';
 
 export const createProfile: CallableHandler<'createProfile'> = (
   context,

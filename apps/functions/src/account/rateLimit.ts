@@ -1,7 +1,8 @@
-import { AppError, LIMITS } from '@shelfwyrm/types';
 import { MINUTE_MS } from '@shelfwyrm/logic';
+import { AppError, LIMITS } from '@shelfwyrm/types';
 import type { CallContext } from '../runtime/context';
 import { findDocument, getCollection } from '../runtime/documents';
+import { runTransaction } from '../runtime/unitOfWork';
 import { readActiveUser } from './users';
 
 const MAX_CALLS_PER_MINUTE = {
@@ -25,7 +26,7 @@ export async function enforceRateLimit(
     firestore,
     `users/${caller.userId}/rateLimits`,
   ).doc(action);
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(firestore, async (transaction) => {
     // The counter must not outlive a deleted account.
     await readActiveUser(firestore, caller.userId, transaction);
     const stored = await findDocument(reference, transaction);

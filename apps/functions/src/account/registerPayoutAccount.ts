@@ -1,12 +1,12 @@
 import type { CallableHandler } from '../runtime/context';
-import { readMarketplaceUser } from './marketplaceAccess';
-import { getUsers } from './users';
+import { getUsers, readActiveUser } from './users';
 
+/** Needs no marketplace access: a seller who has moved or is suspended can still be owed a payout. */
 export const registerPayoutAccount: CallableHandler<'registerPayoutAccount'> = async (
   context,
   { payoutAccountId },
 ) => {
-  const user = await readMarketplaceUser(context, context.caller.userId);
+  const user = await readActiveUser(context.firestore, context.caller.userId);
   await getUsers(context.firestore).doc(user.id).update({ payoutAccountId });
   return {};
 };

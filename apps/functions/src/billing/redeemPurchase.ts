@@ -4,6 +4,7 @@ import { getUsers, readActiveUser } from '../account/users';
 import type { VerifiedPurchase } from '../dependencies';
 import type { CallableHandler } from '../runtime/context';
 import { findDocument, getCollection } from '../runtime/documents';
+import { runTransaction } from '../runtime/unitOfWork';
 
 export const redeemPurchase: CallableHandler<'redeemPurchase'> = async (
   { firestore, receiptVerifier, caller, now },
@@ -20,7 +21,7 @@ export const redeemPurchase: CallableHandler<'redeemPurchase'> = async (
   const reference = getCollection<VerifiedPurchase>(firestore, 'purchases').doc(purchaseId);
   const users = getUsers(firestore);
 
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const user = await readActiveUser(firestore, caller.userId, transaction);
     const redemption = await findDocument(reference, transaction);
     const ownerId = (redemption ?? purchase).userId;

@@ -1,4 +1,4 @@
-import { createItemContent, type ProductFields, productFieldsSchema } from '@shelfwyrm/types';
+import { createItemContent, productFieldsSchema, type ProductFields } from '@shelfwyrm/types';
 import { normalizeTitle } from './normalizeTitle';
 
 export interface CatalogEntry {

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { memoizeLoader } from '../vision/memoizeLoader';
-import { type Catalog, createCatalog } from './catalog';
+import { createCatalog, type Catalog } from './catalog';
 import type { CatalogEntry } from './catalogEntry';
 import { CATALOG_FILE_NAMES, type CatalogFileName } from './catalogRowSchemas';
 import { parseCatalogFile } from './parseCatalogFile';

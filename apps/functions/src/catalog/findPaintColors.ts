@@ -7,7 +7,7 @@ import {
 } from '@shelfwyrm/logic';
 import type { CallableRequest } from '@shelfwyrm/types';
 import type { CallableHandler } from '../runtime/context';
-import { type Catalog, createProductCodeKey } from './catalog';
+import { createProductCodeKey, type Catalog } from './catalog';
 
 type PaintQuery = CallableRequest<'findPaintColors'>['paints'][number];
 /** Normalized fields. An empty string is unknown. */

@@ -1,4 +1,4 @@
-import { countUsedCells, createNameKey, type CsvRow, parseCsvTable } from '@shelfwyrm/logic';
+import { countUsedCells, createNameKey, parseCsvTable, type CsvRow } from '@shelfwyrm/logic';
 import type { z } from 'zod';
 import type { CatalogEntry } from './catalogEntry';
 import { CATALOG_ROW_SCHEMAS, type CatalogFileName } from './catalogRowSchemas';

@@ -1,13 +1,13 @@
 import { createFilterKeys } from '@shelfwyrm/logic';
 import { AppError, type CallableResponse, type Listing } from '@shelfwyrm/types';
 import { assertPayoutAccount, readTrader } from '../account/marketplaceAccess';
+import { enforceRateLimit } from '../account/rateLimit';
 import { lockUnchangedItems, snapshotAvailableItems } from '../inventory/itemLocks';
 import { copyMedia } from '../media/copyMedia';
 import { moderateListing } from '../moderation/moderateListing';
 import { createAutomatedReport } from '../moderation/reports';
 import type { CallableHandler } from '../runtime/context';
 import { findDocument } from '../runtime/documents';
-import { enforceRateLimit } from '../account/rateLimit';
 import { runUnitOfWork } from '../runtime/unitOfWork';
 import { assertBundleSize } from './assertBundleSize';
 import { getListings, type ListingDocument } from './listings';

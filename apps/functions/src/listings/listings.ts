@@ -1,9 +1,8 @@
 import { isListingPublic } from '@shelfwyrm/logic';
 import { AppError, type Exchange, type Listing } from '@shelfwyrm/types';
 import type { Firestore } from 'firebase-admin/firestore';
-import type { Reader } from '../runtime/documents';
 import { setItemLocks } from '../inventory/itemLocks';
-import { getCollection, readDocument, type Collection } from '../runtime/documents';
+import { getCollection, readDocument, type Collection, type Reader } from '../runtime/documents';
 import type { UnitOfWork } from '../runtime/unitOfWork';
 
 export type ListingDocument = Listing & { filterKeys: string[] };

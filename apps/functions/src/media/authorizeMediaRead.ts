@@ -1,9 +1,9 @@
-import { AppError } from '@shelfwyrm/types';
-import type { CallContext } from '../runtime/context';
 import { canUseMarketplace, isListingPublic } from '@shelfwyrm/logic';
+import { AppError } from '@shelfwyrm/types';
 import { getUsers } from '../account/users';
 import { getListings } from '../listings/listings';
 import { getOffers } from '../offers/offers';
+import type { CallContext } from '../runtime/context';
 import { findDocument } from '../runtime/documents';
 
 /** Whether the caller may read the keys below `{collection}/{documentId}/`. */

@@ -4,6 +4,7 @@ import { readActiveUser } from '../account/users';
 import type { CallContext } from '../runtime/context';
 import type { EndpointRequest, EndpointResponse } from '../runtime/defineEndpoint';
 import { parseRequest } from '../runtime/parseRequest';
+import { runTransaction } from '../runtime/unitOfWork';
 import { authorizeMediaRead } from './authorizeMediaRead';
 import { encodePhoto } from './encodePhoto';
 import {
@@ -32,7 +33,7 @@ async function uploadPhoto(
 ): Promise<void> {
   const content = await encodePhoto(bytes ?? Buffer.alloc(0));
   // Reading the profile in the transaction prevents an upload from outliving account deletion.
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(firestore, async (transaction) => {
     await readActiveUser(firestore, caller.userId, transaction);
     await saveMedia(firestore, transaction, { ...content, key, ownerId: caller.userId });
   });

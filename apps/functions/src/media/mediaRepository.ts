@@ -1,6 +1,7 @@
 import { AppError } from '@shelfwyrm/types';
 import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { getCollection, type Collection, type Reference } from '../runtime/documents';
+import { runTransaction } from '../runtime/unitOfWork';
 
 /** A batch is limited to 10 MiB, which includes the size of each deleted document. */
 const DELETE_BATCH_SIZE = 10;
@@ -81,7 +82,7 @@ export async function releaseMedia(
   key: string,
   releasedAt: number,
 ): Promise<void> {
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(firestore, async (transaction) => {
     if (await hasMedia(firestore, transaction, key)) {
       transaction.update(getMediaReference(firestore, key), { releasedAt });
     }

@@ -2,6 +2,7 @@ import { DAY_MS } from '@shelfwyrm/logic';
 import type { Item } from '@shelfwyrm/types';
 import type { ServerContext } from '../runtime/context';
 import { getCollection, queryDocuments } from '../runtime/documents';
+import { runTransaction } from '../runtime/unitOfWork';
 import { getMediaCollection, getMediaReference, type MediaDocument } from './mediaRepository';
 
 const RETENTION_MS = 30 * DAY_MS;
@@ -15,7 +16,7 @@ async function deleteUnlessReferenced(
 ): Promise<void> {
   const reference = getMediaReference(firestore, key);
   const items = getCollection<Item>(firestore, `users/${ownerId}/items`);
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(firestore, async (transaction) => {
     const referencingItems = await queryDocuments(
       items.where('photoKeys', 'array-contains', key),
       transaction,

@@ -1,11 +1,11 @@
 import { getUsers } from '../account/users';
 import { getListings } from '../listings/listings';
 import { expireUserOffers } from '../offers/expireOffer';
+import { getOrders } from '../orders/orders';
+import { runOrderEvent } from '../orders/runOrderEvent';
 import type { ServerContext } from '../runtime/context';
 import { findDocument, queryIds } from '../runtime/documents';
 import { refreshListingVisibility } from './refreshListingVisibility';
-import { getOrders } from '../orders/orders';
-import { runOrderEvent } from '../orders/runOrderEvent';
 
 /** Brings a user's marketplace activity in line with their current `suspended` flag. Idempotent. */
 export async function applySuspension(context: ServerContext, userId: string): Promise<void> {

@@ -1,10 +1,10 @@
 import { AppError } from '@shelfwyrm/types';
 import { readMarketplaceUser } from '../account/marketplaceAccess';
+import { enforceRateLimit } from '../account/rateLimit';
 import { getUsers } from '../account/users';
 import { readListing } from '../listings/listings';
 import type { CallableHandler } from '../runtime/context';
 import { findDocument, readDocument } from '../runtime/documents';
-import { enforceRateLimit } from '../account/rateLimit';
 import { runUnitOfWork } from '../runtime/unitOfWork';
 import { getReportId, getReports, saveReport } from './reports';
 

@@ -1,10 +1,10 @@
+import { canUseMarketplace } from '@shelfwyrm/logic';
 import { getUsers } from '../account/users';
 import { getListings, updateListing } from '../listings/listings';
 import type { ServerContext } from '../runtime/context';
 import { findDocument } from '../runtime/documents';
 import { runUnitOfWork } from '../runtime/unitOfWork';
 import { readOpenReports } from './reports';
-import { canUseMarketplace } from '@shelfwyrm/logic';
 
 const HIDING_REPORT_COUNT = 3;
 

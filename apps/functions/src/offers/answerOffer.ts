@@ -1,6 +1,7 @@
 import { getCounterpartyId, HOUR_MS } from '@shelfwyrm/logic';
 import { readParties } from '../account/marketplaceAccess';
 import { assertListingAvailable, readListing, updateListing } from '../listings/listings';
+import { startTrade } from '../orders/startTrade';
 import type { CallableHandler } from '../runtime/context';
 import { runUnitOfWork } from '../runtime/unitOfWork';
 import {
@@ -12,7 +13,6 @@ import {
   setOfferStatus,
   updateOffer,
 } from './offers';
-import { startTrade } from '../orders/startTrade';
 
 const RESERVATION_PERIOD_MS = 48 * HOUR_MS;
 

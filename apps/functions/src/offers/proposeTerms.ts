@@ -7,6 +7,7 @@ import {
   type Offer,
 } from '@shelfwyrm/types';
 import { readParties } from '../account/marketplaceAccess';
+import { enforceRateLimit } from '../account/rateLimit';
 import { snapshotAvailableItems } from '../inventory/itemLocks';
 import { assertBundleSize } from '../listings/assertBundleSize';
 import {
@@ -16,12 +17,11 @@ import {
   readListing,
 } from '../listings/listings';
 import { copyMedia } from '../media/copyMedia';
+import { isItemPhotoKey } from '../media/mediaRepository';
 import type { CallableHandler, CallContext } from '../runtime/context';
 import { findDocument } from '../runtime/documents';
-import { enforceRateLimit } from '../account/rateLimit';
 import { runUnitOfWork, type UnitOfWork } from '../runtime/unitOfWork';
 import { assertCanAnswer, getMessages, getOffers, postMessage, readOfferAsParty } from './offers';
-import { isItemPhotoKey } from '../media/mediaRepository';
 
 const ANSWER_PERIOD_MS = 7 * DAY_MS;
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createBundleTitle } from '@shelfwyrm/logic';
 import type { Listing, Offer, Parcel } from '@shelfwyrm/types';
 import { readTrader } from '../account/marketplaceAccess';
 import { lockUnchangedItems } from '../inventory/itemLocks';
@@ -6,7 +7,6 @@ import { createExchange, updateListing } from '../listings/listings';
 import { updateOffer } from '../offers/offers';
 import type { UnitOfWork } from '../runtime/unitOfWork';
 import { createOrder, draftOrder, requirePostagePermit } from './createOrder';
-import { createBundleTitle } from '@shelfwyrm/logic';
 
 interface AcceptedTrade {
   listing: Listing;

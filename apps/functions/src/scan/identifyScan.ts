@@ -8,10 +8,11 @@ import {
 } from '@shelfwyrm/types';
 import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
+import { enforceRateLimit } from '../account/rateLimit';
 import type { CallableHandler, CallContext } from '../runtime/context';
 import { findDocument, getCollection } from '../runtime/documents';
-import { enforceRateLimit } from '../account/rateLimit';
 import { runWithTimeout } from '../runtime/runWithTimeout';
+import { runTransaction } from '../runtime/unitOfWork';
 import { chargeScan, readChargeSource } from './scanUsage';
 
 const RESULT_RETENTION_MS = DAY_MS;
@@ -62,7 +63,7 @@ export const identifyScan: CallableHandler<'identifyScan'> = async (
   const identification = await identifyBeforeDeadline(context, Buffer.from(imageBase64, 'base64'));
   if (!isChargeable(identification)) return { ...identification, isCharged: false };
 
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const concurrentResult = await findDocument(reference, transaction);
     if (concurrentResult) return concurrentResult.response;
     chargeScan(context, transaction, await readChargeSource(context, transaction));

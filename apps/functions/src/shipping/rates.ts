@@ -3,10 +3,10 @@ import {
   MAX_LENGTH_PLUS_GIRTH_IN,
   MAX_WEIGHT_OZ,
   OUNCES_PER_POUND,
+  shippingServiceSchema,
   type Parcel,
   type Rate,
   type ShippingService,
-  shippingServiceSchema,
 } from '@shelfwyrm/types';
 import rateTable from './rateTable.json' with { type: 'json' };
 

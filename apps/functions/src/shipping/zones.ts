@@ -1,5 +1,5 @@
 import { AppError, shippingAddressSchema } from '@shelfwyrm/types';
-import { calculateDistanceMiles, type Coordinates, findPrefixCentroid } from './zipCentroids';
+import { calculateDistanceMiles, findPrefixCentroid, type Coordinates } from './zipCentroids';
 
 /** The upper bounds of zones 1 to 8. */
 const ZONE_MAX_MILES = [50, 150, 300, 600, 1000, 1400, 1800, Infinity];

@@ -1,4 +1,4 @@
-import { type Bitmap, CHANNEL_COUNT, type Rectangle } from './bitmap';
+import { CHANNEL_COUNT, type Bitmap, type Rectangle } from './bitmap';
 
 const SAMPLE_COUNT_PER_SIDE = 200;
 const MIN_CHANNEL_DIFFERENCE = 40;

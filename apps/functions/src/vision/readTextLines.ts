@@ -1,5 +1,5 @@
 import type { Bitmap, Rectangle } from './bitmap';
-import { type DetectionView, detectTextBoxes } from './ocr/detectTextBoxes';
+import { detectTextBoxes, type DetectionView } from './ocr/detectTextBoxes';
 import { loadOcrModels } from './ocr/ocrModels';
 import { calculateInputWidth, recognizeLine, type TextLine } from './ocr/recognizeLine';
 import { isVertical, measureCoverage, reverseBox, type TextBox } from './ocr/textBox';

@@ -2,8 +2,8 @@ import { listingSchema, type Listing } from '@shelfwyrm/types';
 import {
   useInfiniteQuery,
   useQueryClient,
-  type QueryClient,
   type InfiniteData,
+  type QueryClient,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';

@@ -27,7 +27,11 @@ export function Avatar({
         { width: size, height: size, borderRadius: RADII.pill, backgroundColor },
       ]}
     >
-      <Text variant="title" color={tone} allowFontScaling={false}>
+      <Text
+        variant={size > SIZES.thumbnail ? 'pageTitle' : 'title'}
+        color={tone}
+        allowFontScaling={false}
+      >
         {initial}
       </Text>
     </View>

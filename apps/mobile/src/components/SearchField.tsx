@@ -2,8 +2,8 @@ import { LIMITS } from '@shelfwyrm/types';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useControlStyles } from './form/useControlStyles';
 import { Input } from './form/Input';
+import { useControlStyles } from './form/useControlStyles';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

@@ -55,6 +55,8 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   inventory_incomplete:
     "Your Hoard hasn't finished downloading to this device. Try again once it has.",
   import_too_large: 'That file is over the 25 MB limit. Split it into smaller files.',
+  save_interrupted:
+    'The app closed partway through an import or a bulk change. Run it again to finish; nothing is added twice.',
 };
 
 export function getMessageForCode(code: ErrorCode): string {

@@ -23,6 +23,7 @@ export type RootStackParamList = {
   Scan: undefined;
   EditProfile: undefined;
   Suggestion: undefined;
+  About: undefined;
   Import: undefined;
   ColorMatch: undefined;
   Statistics: undefined;

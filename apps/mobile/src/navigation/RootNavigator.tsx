@@ -3,14 +3,14 @@ import { useUserDocument } from '@/api/account';
 import { InventoryProvider } from '@/auth/InventoryProvider';
 import { UserContext } from '@/auth/SessionContext';
 import { useIdentity, type Identity } from '@/auth/useIdentity';
+import { useSignOutOnDeletion } from '@/auth/useSignOutOnDeletion';
+import { MarketplaceProvider } from '@/features/marketplace/MarketplaceProvider';
 import { ScanQuotaProvider } from '@/features/scan/ScanQuotaProvider';
 import { usePlatform } from '@/platform/PlatformContext';
 import { CreateProfileScreen } from '@/screens/onboarding/CreateProfileScreen';
 import { ProfileLoadingScreen } from '@/screens/onboarding/ProfileLoadingScreen';
 import { SignInScreen } from '@/screens/onboarding/SignInScreen';
 import { StackNavigator } from './StackNavigator';
-import { MarketplaceProvider } from '@/features/marketplace/MarketplaceProvider';
-import { useSignOutOnDeletion } from '@/auth/useSignOutOnDeletion';
 
 function AccountNavigator({ identity }: { identity: Identity }): ReactNode {
   const userQuery = useUserDocument(identity.userId);

@@ -5,29 +5,30 @@ import { useMemo, type ReactNode } from 'react';
 import type { RootStackParamList } from '@/lib/routes';
 import { ArmiesScreen } from '@/screens/armies/ArmiesScreen';
 import { ArmyDetailScreen } from '@/screens/armies/ArmyDetailScreen';
+import { ColorMatchScreen } from '@/screens/inventory/ColorMatchScreen';
+import { ImportScreen } from '@/screens/inventory/ImportScreen';
 import { ItemDetailScreen } from '@/screens/inventory/ItemDetailScreen';
 import { ItemEditorScreen } from '@/screens/inventory/ItemEditorScreen';
-import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
-import { SuggestionScreen } from '@/screens/profile/SuggestionScreen';
-import { ScanScreen } from '@/screens/scan/ScanScreen';
-import { PaywallScreen } from '@/screens/scan/PaywallScreen';
-import { ListingScreen } from '@/screens/listings/ListingScreen';
+import { StatisticsScreen } from '@/screens/inventory/StatisticsScreen';
+import { WishlistScreen } from '@/screens/inventory/WishlistScreen';
 import { CreateListingScreen } from '@/screens/listings/CreateListingScreen';
+import { ListingScreen } from '@/screens/listings/ListingScreen';
 import { MyListingsScreen } from '@/screens/listings/MyListingsScreen';
-import { ProposeTradeScreen } from '@/screens/offers/ProposeTradeScreen';
-import { OfferThreadScreen } from '@/screens/offers/OfferThreadScreen';
-import { PublicProfileScreen } from '@/screens/profile/PublicProfileScreen';
-import { BlockedUsersScreen } from '@/screens/profile/BlockedUsersScreen';
-import { AddressScreen } from '@/screens/profile/AddressScreen';
 import { ModerationScreen } from '@/screens/moderation/ModerationScreen';
+import { OfferThreadScreen } from '@/screens/offers/OfferThreadScreen';
+import { ProposeTradeScreen } from '@/screens/offers/ProposeTradeScreen';
 import { CheckoutScreen } from '@/screens/orders/CheckoutScreen';
 import { OrderScreen } from '@/screens/orders/OrderScreen';
 import { OrdersScreen } from '@/screens/orders/OrdersScreen';
+import { AboutScreen } from '@/screens/profile/AboutScreen';
+import { AddressScreen } from '@/screens/profile/AddressScreen';
+import { BlockedUsersScreen } from '@/screens/profile/BlockedUsersScreen';
 import { DeleteAccountScreen } from '@/screens/profile/DeleteAccountScreen';
-import { WishlistScreen } from '@/screens/inventory/WishlistScreen';
-import { StatisticsScreen } from '@/screens/inventory/StatisticsScreen';
-import { ColorMatchScreen } from '@/screens/inventory/ColorMatchScreen';
-import { ImportScreen } from '@/screens/inventory/ImportScreen';
+import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
+import { PublicProfileScreen } from '@/screens/profile/PublicProfileScreen';
+import { SuggestionScreen } from '@/screens/profile/SuggestionScreen';
+import { PaywallScreen } from '@/screens/scan/PaywallScreen';
+import { ScanScreen } from '@/screens/scan/ScanScreen';
 import { usePalette } from '@/theme/ThemeContext';
 import { TabNavigator } from './TabNavigator';
 
@@ -80,6 +81,7 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="Statistics" component={StatisticsScreen} />
         <Stack.Screen name="ColorMatch" component={ColorMatchScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

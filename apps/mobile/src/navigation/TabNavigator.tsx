@@ -2,24 +2,24 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import { canUseMarketplace } from '@shelfwyrm/logic';
 import { FONTS, SIZES, SPACING, TYPOGRAPHY } from '@shelfwyrm/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import Compass from 'lucide-react-native/icons/compass';
 import Gem from 'lucide-react-native/icons/gem';
+import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUser } from '@/auth/SessionContext';
 import { Icon } from '@/components/Icon';
+import { useInboxCounts } from '@/features/inbox/useInboxCounts';
 import type { TabParamList } from '@/lib/routes';
+import { InboxScreen } from '@/screens/inbox/InboxScreen';
 import { InventoryScreen } from '@/screens/inventory/InventoryScreen';
+import { ListingFeedScreen } from '@/screens/listings/ListingFeedScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { usePalette } from '@/theme/ThemeContext';
-import { canUseMarketplace } from '@shelfwyrm/logic';
-import Compass from 'lucide-react-native/icons/compass';
-import Inbox from 'lucide-react-native/icons/inbox';
-import { useUser } from '@/auth/SessionContext';
-import { useInboxCounts } from '@/features/inbox/useInboxCounts';
-import { InboxScreen } from '@/screens/inbox/InboxScreen';
-import { ListingFeedScreen } from '@/screens/listings/ListingFeedScreen';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 

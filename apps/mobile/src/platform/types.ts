@@ -131,6 +131,7 @@ export interface ServiceAdapters {
   googleSignIn: GoogleSignIn;
   billing: Billing | null;
   paymentCollector: PaymentCollector | null;
+  supportEmail: string;
 }
 
 export type Platform = DeviceAdapters & ServiceAdapters;

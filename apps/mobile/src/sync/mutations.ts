@@ -29,7 +29,7 @@ const armyDraftSchema = armyContentSchema.extend({ id: idSchema });
 const INTERRUPTED_SAVE_PROBLEM: SyncProblem = {
   id: 'save_interrupted',
   name: '',
-  code: 'internal',
+  code: 'save_interrupted',
 };
 
 type Mutations = Pick<Inventory, 'saveItems' | 'deleteItems' | 'saveArmies' | 'deleteArmies'> & {

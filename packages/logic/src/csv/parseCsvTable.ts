@@ -1,4 +1,4 @@
-import { type CsvRow, parseCsvRows } from './parseCsvRows';
+import { parseCsvRows, type CsvRow } from './parseCsvRows';
 
 // Papa Parse's own detection (`undefined`) is misled by title rows, so the header decides.
 const DELIMITERS = [',', ';', '\t', '|', undefined];

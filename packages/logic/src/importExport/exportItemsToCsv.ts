@@ -1,9 +1,9 @@
-import { type Army, type Item, paintingStageSchema } from '@shelfwyrm/types';
+import { paintingStageSchema, type Army, type Item } from '@shelfwyrm/types';
 import Papa from 'papaparse';
 import { formatMoneyInput } from '../money';
 import { indexArmyNames } from './armyResolver';
 import { encodeCellText } from './cellText';
-import { IMPORT_FIELD_LABELS, type ImportField, TEXT_FIELDS } from './importFields';
+import { IMPORT_FIELD_LABELS, TEXT_FIELDS, type ImportField } from './importFields';
 
 /** Excel reads a CSV file as UTF-8 only if it starts with this. */
 const BYTE_ORDER_MARK = '\ufeff';

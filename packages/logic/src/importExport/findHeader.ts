@@ -1,4 +1,4 @@
-import { countUsedCells, type CsvRow, type CsvSample, parseCsvSamples } from '../csv';
+import { countUsedCells, parseCsvSamples, type CsvRow, type CsvSample } from '../csv';
 import { isKnownHeader } from './headerSynonyms';
 
 /** A title or a data row can equal one header synonym by coincidence. */

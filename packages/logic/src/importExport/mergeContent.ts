@@ -1,8 +1,8 @@
 import {
   createItemContent,
-  type ItemContent,
   itemContentSchema,
   paintingStageSchema,
+  type ItemContent,
 } from '@shelfwyrm/types';
 import { resizeStageCounts } from '../stageCounts';
 import type { ImportField } from './importFields';

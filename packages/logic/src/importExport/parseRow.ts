@@ -6,7 +6,7 @@ import { isHeaderOfField } from './headerSynonyms';
 import { TEXT_FIELDS } from './importFields';
 import { readOwnershipStatus, readQuantity } from './readOwnership';
 import { readPrice } from './readPrice';
-import { type PaintingProgress, readProgress, sumStageCounts } from './readProgress';
+import { readProgress, sumStageCounts, type PaintingProgress } from './readProgress';
 import type { RowReader } from './RowReader';
 import type { MappedColumn } from './TableReader';
 import { parseCategory, parseColorHex, parseCondition, parseSource } from './valueSynonyms';

@@ -1,9 +1,9 @@
 import {
+  itemContentSchema,
+  LIMITS,
   type Army,
   type Item,
   type ItemContent,
-  itemContentSchema,
-  LIMITS,
 } from '@shelfwyrm/types';
 import { createArmyResolver, indexArmyNames } from './armyResolver';
 import { ImportError } from './ImportError';
@@ -12,12 +12,12 @@ import type { ImportOptions, ImportPlan, ImportTable } from './importTypes';
 import { assignItems, type RowMatch } from './matchRows';
 import {
   CONTENT_KEYS,
-  type ContentKey,
   getComparableValue,
   getImportField,
   mergeContent,
+  type ContentKey,
 } from './mergeContent';
-import { type ParsedRow, parseRow } from './parseRow';
+import { parseRow, type ParsedRow } from './parseRow';
 import { RowReader } from './RowReader';
 import { TableReader } from './TableReader';
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '@shelfwyrm/types';
-import { type CsvRow, parseCsvRows, selectDataRows } from '../csv';
+import { parseCsvRows, selectDataRows, type CsvRow } from '../csv';
 import { decodeCellText } from './cellText';
 import { findHeader, MIN_KNOWN_HEADER_COUNT } from './findHeader';
 import { ImportError } from './ImportError';

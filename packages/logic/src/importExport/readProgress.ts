@@ -1,4 +1,4 @@
-import { type PaintingStage, paintingStageSchema, type StageCounts } from '@shelfwyrm/types';
+import { paintingStageSchema, type PaintingStage, type StageCounts } from '@shelfwyrm/types';
 import { getOrCreate } from '../getOrCreate';
 import { parseCount } from './parseDecimal';
 import type { RowReader } from './RowReader';

@@ -1,4 +1,4 @@
-import { type Category, paintingStageSchema } from '@shelfwyrm/types';
+import { paintingStageSchema, type Category } from '@shelfwyrm/types';
 import {
   COMPANIES,
   createNameKey,
@@ -10,7 +10,7 @@ import { decodeCellText } from './cellText';
 import { createHeaderKey } from './headerSynonyms';
 import type { ImportField } from './importFields';
 import type { ImportOptions, ImportTable } from './importTypes';
-import { type ColumnSample, hasMostly, suggestMapping } from './suggestMapping';
+import { hasMostly, suggestMapping, type ColumnSample } from './suggestMapping';
 
 const SAMPLE_VALUE_COUNT = 200;
 const PROGRESS_FIELDS: readonly ImportField[] = ['paintingStage', ...paintingStageSchema.options];

@@ -1,5 +1,4 @@
-import type { Order, OrderStatus, Rate } from '@shelfwyrm/types';
-import { DELETED_USER_ID } from '@shelfwyrm/types';
+import { DELETED_USER_ID, type Order, type OrderStatus, type Rate } from '@shelfwyrm/types';
 
 export type OrderRole = Order['ratedRoles'][number];
 

@@ -1,4 +1,4 @@
-import { type Bitmap, CHANNEL_COUNT, transformBitmap } from '../../vision/bitmap';
+import { CHANNEL_COUNT, transformBitmap, type Bitmap } from '../../vision/bitmap';
 import { memoizeLoader } from '../../vision/memoizeLoader';
 
 const INPUT_SIDE = 224;

@@ -1,12 +1,12 @@
 import {
   COMPANIES,
-  type Company,
   createNameKey,
-  type Faction,
   FACTIONS,
   GAME_SYSTEMS,
-  type GameSystem,
   listSpellings,
+  type Company,
+  type Faction,
+  type GameSystem,
   type VocabularyTerm,
 } from '@shelfwyrm/logic';
 import type { Category } from '@shelfwyrm/types';

@@ -1,7 +1,7 @@
 import { CONFIDENCE_THRESHOLD, type Identification } from '@shelfwyrm/types';
 import type { Catalog } from '../../catalog/catalog';
 import type { ScanIdentifier } from '../../dependencies';
-import { type Bitmap, decodeBitmap } from '../../vision/bitmap';
+import { decodeBitmap, type Bitmap } from '../../vision/bitmap';
 import { readBarcodes } from '../../vision/readBarcodes';
 import { readTextLines, rereadTextArea, type TextLine } from '../../vision/readTextLines';
 import { correctSpelling, getLexicon } from './correctSpelling';
@@ -12,9 +12,9 @@ import { readPrintedBarcodes } from './readPrintedBarcodes';
 import {
   CONFIDENCE,
   createResult,
-  type Hypothesis,
   listAlternatives,
   mergeResults,
+  type Hypothesis,
 } from './scanResults';
 import { LEGIBLE_CONFIDENCE } from './textBlocks';
 

@@ -1,5 +1,5 @@
-import { type Bitmap, CHANNEL_COUNT } from '../../vision/bitmap';
-import { type TextBox, toImagePoint } from '../../vision/ocr/textBox';
+import { CHANNEL_COUNT, type Bitmap } from '../../vision/bitmap';
+import { toImagePoint, type TextBox } from '../../vision/ocr/textBox';
 
 const GRID_SIZE = 48;
 /** Height of the sampled strip in line heights; it covers the swatch and the bottle. */

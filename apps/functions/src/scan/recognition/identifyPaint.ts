@@ -4,9 +4,9 @@ import { formatCapacity } from '../../catalog/catalogEntry';
 import type { Bitmap } from '../../vision/bitmap';
 import type { TextLine } from '../../vision/readTextLines';
 import { estimatePaintColor } from './estimatePaintColor';
-import { type PaintLabel, readPaintLabel } from './paintLabel';
+import { readPaintLabel, type PaintLabel } from './paintLabel';
 import { rankPaints } from './rankPaints';
-import { CONFIDENCE, createResult, type Hypothesis, mergeResults } from './scanResults';
+import { CONFIDENCE, createResult, mergeResults, type Hypothesis } from './scanResults';
 import { selectCatalogPaint } from './selectCatalogPaint';
 import {
   compareReadingOrder,

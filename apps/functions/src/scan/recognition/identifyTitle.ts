@@ -5,11 +5,11 @@ import type { Bitmap } from '../../vision/bitmap';
 import { measureCoverage } from '../../vision/ocr/textBox';
 import type { TextLine } from '../../vision/readTextLines';
 import { countUnknownLetters, getLexicon } from './correctSpelling';
-import { type CoverLabel, readCoverLabel } from './coverLabel';
+import { readCoverLabel, type CoverLabel } from './coverLabel';
 import { isUnlikelyTitle } from './coverPatterns';
 import { describeCover, describeUnlistedTitle, guessCategory } from './describeCover';
 import { isWellKnown, rankTitles, type TitleCandidate } from './rankTitles';
-import { CONFIDENCE, createResult, type Hypothesis, mergeResults } from './scanResults';
+import { CONFIDENCE, createResult, mergeResults, type Hypothesis } from './scanResults';
 import { getMaxTextSize, LEGIBLE_CONFIDENCE, listTextBlocks, type TextBlock } from './textBlocks';
 
 const UNLIKELY_TITLE_PROMINENCE = 0.35;

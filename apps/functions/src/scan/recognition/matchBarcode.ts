@@ -1,6 +1,6 @@
 import { createNameKey } from '@shelfwyrm/logic';
-import { type Catalog, createBarcodeKey } from '../../catalog/catalog';
-import { CONFIDENCE, createResult, type Hypothesis, mergeResults } from './scanResults';
+import { createBarcodeKey, type Catalog } from '../../catalog/catalog';
+import { CONFIDENCE, createResult, mergeResults, type Hypothesis } from './scanResults';
 
 /** Identifies a product by the first of `barcodes` that `catalog` holds. */
 export function matchBarcode(catalog: Catalog, barcodes: string[]): Hypothesis | undefined {

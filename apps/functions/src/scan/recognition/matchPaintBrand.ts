@@ -2,9 +2,9 @@ import {
   createNameKey,
   listSpellings,
   PAINT_BRANDS,
+  tokenizeText,
   type PaintBrand,
   type PaintLine,
-  tokenizeText,
 } from '@shelfwyrm/logic';
 import type { TextLine } from '../../vision/readTextLines';
 import { measureAgreement } from './alignText';

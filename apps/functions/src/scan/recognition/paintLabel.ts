@@ -3,7 +3,7 @@ import { formatCapacity } from '../../catalog/catalogEntry';
 import { measureCoverage } from '../../vision/ocr/textBox';
 import type { TextLine } from '../../vision/readTextLines';
 import { alignText } from './alignText';
-import { type BrandMatch, listTermPhrases, matchPaintBrand } from './matchPaintBrand';
+import { listTermPhrases, matchPaintBrand, type BrandMatch } from './matchPaintBrand';
 import { listPhrases, type Phrase } from './phrases';
 
 const CAPACITY_PATTERN = /(?<![\d.,])(\d{1,3}(?:[.,]\d)?) ?m[lI1](?![a-z]{2})/i;

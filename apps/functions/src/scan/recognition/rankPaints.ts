@@ -1,5 +1,5 @@
 import { findPaintBrand } from '@shelfwyrm/logic';
-import { type Catalog, createProductCodeKey } from '../../catalog/catalog';
+import { createProductCodeKey, type Catalog } from '../../catalog/catalog';
 import type { CatalogEntry } from '../../catalog/catalogEntry';
 import { hasTerm } from './matchPaintBrand';
 import type { PaintLabel } from './paintLabel';

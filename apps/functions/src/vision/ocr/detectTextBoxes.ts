@@ -1,4 +1,4 @@
-import { type Bitmap, CHANNEL_COUNT, type Rectangle, transformBitmap } from '../bitmap';
+import { CHANNEL_COUNT, transformBitmap, type Bitmap, type Rectangle } from '../bitmap';
 import { fitTextBox } from './fitTextBox';
 import type { OcrModels, PlanarImage } from './ocrModels';
 import type { Point, TextBox } from './textBox';

@@ -1,4 +1,4 @@
-import { type Point, type TextBox, toBoxPoint, toImagePoint } from './textBox';
+import { toBoxPoint, toImagePoint, type Point, type TextBox } from './textBox';
 
 /** The detector marks a shrunken core of each line; this is PaddleOCR's expansion ratio. */
 const UNCLIP_RATIO = 1.6;

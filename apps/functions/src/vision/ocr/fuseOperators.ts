@@ -1,10 +1,10 @@
 import {
   createFloatTensor,
   FLOAT_TYPE,
+  readFloats,
   type OnnxGraph,
   type OnnxNode,
   type OnnxTensor,
-  readFloats,
 } from './onnxFormat';
 
 type Constants = ReadonlyMap<string | undefined, OnnxTensor | null | undefined>;

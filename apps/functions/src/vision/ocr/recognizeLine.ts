@@ -1,7 +1,7 @@
-import { type Bitmap, CHANNEL_COUNT } from '../bitmap';
-import { type DecodedText, decodeText } from './decodeText';
+import { CHANNEL_COUNT, type Bitmap } from '../bitmap';
+import { decodeText, type DecodedText } from './decodeText';
 import type { OcrModels, PlanarImage } from './ocrModels';
-import { type TextBox, toImagePoint } from './textBox';
+import { toImagePoint, type TextBox } from './textBox';
 
 const INPUT_HEIGHT = 48;
 const MAX_INPUT_WIDTH = 960;

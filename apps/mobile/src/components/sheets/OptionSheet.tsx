@@ -1,6 +1,6 @@
 import { normalizeText } from '@shelfwyrm/logic';
-import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { RowGroup } from '../Card';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { SearchField } from '../SearchField';

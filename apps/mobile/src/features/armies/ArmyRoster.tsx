@@ -1,6 +1,5 @@
-import { sumStageCounts } from '@shelfwyrm/logic';
-import { PaintingProgress } from '@/features/painting/PaintingProgress';
 import { useNavigation } from '@react-navigation/native';
+import { sumStageCounts } from '@shelfwyrm/logic';
 import type { Army, Item } from '@shelfwyrm/types';
 import Swords from 'lucide-react-native/icons/swords';
 import { useMemo, type ReactNode } from 'react';
@@ -14,6 +13,7 @@ import { ItemList } from '@/features/inventory/ItemList';
 import { ItemPickerSheet } from '@/features/inventory/ItemPickerSheet';
 import { useItemFilter } from '@/features/inventory/useItemFilter';
 import { useOpenItem } from '@/features/inventory/useOpenItem';
+import { PaintingProgress } from '@/features/painting/PaintingProgress';
 import { useDisclosure } from '@/lib/useDisclosure';
 import { showErrorToast } from '@/state/toastStore';
 import { assignToArmy } from './assignToArmy';

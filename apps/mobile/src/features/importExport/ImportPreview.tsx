@@ -1,4 +1,4 @@
-import { planImport, suggestImportOptions } from '@shelfwyrm/logic';
+import { planImport, suggestImportOptions, type ImportPlan } from '@shelfwyrm/logic';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useBackend } from '@/api/BackendContext';
 import { useInventory } from '@/auth/SessionContext';
@@ -13,12 +13,21 @@ import { usePlatform } from '@/platform/PlatformContext';
 import { createImportJob, type ImportJob } from './createImportJob';
 import { AmbiguityField, ImportSettings } from './ImportSettings';
 import type { ImportFile } from './ImportSource';
+import { useJobTracking } from './jobTracking';
 import { PlanDetails } from './PlanDetails';
 
 const TABS = [
   { value: 'preview', label: 'Preview' },
   { value: 'settings', label: 'Columns and category' },
 ];
+const EMPTY_PLAN: ImportPlan = {
+  additions: [],
+  updates: [],
+  unchangedCount: 0,
+  rejectedRows: [],
+  notices: [],
+  ambiguities: [],
+};
 const AMBIGUOUS_OPTIONS = ['dateOrder', 'decimalSeparator'] as const;
 
 interface ImportPreviewProps {
@@ -34,6 +43,7 @@ export function ImportPreview({
 }: ImportPreviewProps): ReactNode {
   const inventory = useInventory();
   const { callFunction } = useBackend();
+  const trackJob = useJobTracking();
   const { currencyCode } = usePlatform().locale;
   // Planning is linear in the file, so it uses one snapshot instead of repeating on each sync.
   const [{ items, armies }] = useState(inventory.store.getState);
@@ -41,8 +51,11 @@ export function ImportPreview({
   const hasNameColumn = options.mapping.includes('name');
   const [tab, setTab] = useState(hasNameColumn ? 'preview' : 'settings');
   const plan = useMemo(
-    () => planImport(table, options, { items: [...items.values()], armies: [...armies.values()] }),
-    [table, options, items, armies],
+    () =>
+      hasNameColumn
+        ? planImport(table, options, { items: [...items.values()], armies: [...armies.values()] })
+        : EMPTY_PLAN,
+    [hasNameColumn, table, options, items, armies],
   );
   const changeCount = plan.additions.length + plan.updates.length;
   const counts = {
@@ -56,7 +69,7 @@ export function ImportPreview({
     label: `Import ${formatCount(changeCount, 'item')}`,
     isDisabled: changeCount === 0 || plan.ambiguities.length > 0,
     onPress: () =>
-      onConfirm(createImportJob({ plan, plannedItems: items, inventory, callFunction })),
+      onConfirm(trackJob(createImportJob({ plan, plannedItems: items, inventory, callFunction }))),
   };
   return (
     <>

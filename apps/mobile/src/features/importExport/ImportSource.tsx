@@ -1,4 +1,5 @@
 import { ImportError, readImportTable, type ImportTable } from '@shelfwyrm/logic';
+import { AppError, LIMITS } from '@shelfwyrm/types';
 import { useMutation } from '@tanstack/react-query';
 import Dices from 'lucide-react-native/icons/dices';
 import Droplet from 'lucide-react-native/icons/droplet';
@@ -14,7 +15,6 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { getMessageForCode } from '@/lib/errorMessages';
 import { usePlatform } from '@/platform/PlatformContext';
-import { AppError, LIMITS } from '@shelfwyrm/types';
 
 export interface ImportFile {
   fileName: string;

@@ -8,8 +8,8 @@ import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { layoutStyles } from '@/theme/layoutStyles';
-import { CATEGORIES } from './itemLabels';
 import type { ItemGroup } from './groupItems';
+import { CATEGORIES } from './itemLabels';
 
 interface GroupHeaderProps {
   group: ItemGroup;

@@ -1,17 +1,17 @@
-import Heart from 'lucide-react-native/icons/heart';
-import ChartPie from 'lucide-react-native/icons/chart-pie';
-import Pipette from 'lucide-react-native/icons/pipette';
-import FileInput from 'lucide-react-native/icons/file-input';
-import FileOutput from 'lucide-react-native/icons/file-output';
-import { useExport } from '@/features/importExport/useExport';
 import { useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileInput from 'lucide-react-native/icons/file-input';
+import FileOutput from 'lucide-react-native/icons/file-output';
+import Heart from 'lucide-react-native/icons/heart';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Pipette from 'lucide-react-native/icons/pipette';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { useExport } from '@/features/importExport/useExport';
 import { useDisclosure } from '@/lib/useDisclosure';
 import { ViewOptionsSheet } from './ViewOptionsSheet';
 

@@ -13,7 +13,7 @@ export function ItemFilterBar({ filter }: { filter: ItemFilter }): ReactNode {
       <View style={layoutStyles.gutter}>
         <SearchField
           label="Search your items"
-          placeholder="Name, brand, faction, colour, notes"
+          placeholder="Name, brand, colour, notes…"
           value={filter.query}
           onChange={filter.setQuery}
         />

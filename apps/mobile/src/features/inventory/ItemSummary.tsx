@@ -10,8 +10,8 @@ import { Text } from '@/components/Text';
 import { getMessageForCode } from '@/lib/errorMessages';
 import { formatCount } from '@/lib/formatCount';
 import { showErrorToast } from '@/state/toastStore';
-import { CATEGORIES, CONDITION_LABELS, WISHLIST_BADGE } from './itemLabels';
 import { ItemArtwork } from './ItemArtwork';
+import { CATEGORIES, CONDITION_LABELS, WISHLIST_BADGE } from './itemLabels';
 
 function PendingPhotosBanner({ photoKeys }: { photoKeys: readonly string[] }): ReactNode {
   const { photos } = useInventory();

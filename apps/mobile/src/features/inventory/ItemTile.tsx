@@ -86,11 +86,13 @@ export const ItemRow = memo(function ItemRow({
       title={item.name}
       subtitle={describeProduct(item)}
       leading={<ItemArtwork item={item} variant="thumbnail" />}
-      trailing={<ItemBadges item={item} />}
+      trailing={null}
       selection={isSelected === undefined ? undefined : { role: 'checkbox', isSelected }}
       onPress={() => onPress(item.id)}
       onLongPress={onLongPress && (() => onLongPress(item.id))}
-    />
+    >
+      <ItemBadges item={item} />
+    </ListRow>
   );
 });
 

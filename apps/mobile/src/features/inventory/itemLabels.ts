@@ -1,3 +1,4 @@
+import { CURRENCY_CODES } from '@shelfwyrm/logic';
 import { categorySchema, type Category, type Condition } from '@shelfwyrm/types';
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -10,7 +11,6 @@ import Puzzle from 'lucide-react-native/icons/puzzle';
 import Swords from 'lucide-react-native/icons/swords';
 import type { BadgeProps } from '@/components/Badge';
 import type { Option } from '@/components/sheets/OptionSheet';
-import { CURRENCY_CODES } from '@shelfwyrm/logic';
 
 export const CATEGORIES: Record<
   Category,

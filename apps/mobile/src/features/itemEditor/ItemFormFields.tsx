@@ -7,12 +7,12 @@ import { Stack } from '@/components/Stack';
 import { ArmyField } from '@/features/armies/ArmyPickerSheet';
 import { CATEGORY_OPTIONS } from '@/features/inventory/itemLabels';
 import { PhotosField } from '@/features/photos/PhotosField';
+import { DuplicateBanner } from './DuplicateBanner';
 import { getSecondaryFields, PRIMARY_FIELDS } from './fieldLayout';
 import { ItemTextField } from './ItemTextField';
+import { NameField } from './NameField';
 import { OwnershipFields } from './OwnershipFields';
 import type { ItemForm } from './useItemForm';
-import { DuplicateBanner } from './DuplicateBanner';
-import { NameField } from './NameField';
 
 interface ItemFormFieldsProps {
   form: ItemForm;

@@ -2,10 +2,10 @@ import type { ItemContent } from '@shelfwyrm/types';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useInventory } from '@/auth/SessionContext';
+import { mergeEditedFields } from '@/features/inventory/mergeEditedFields';
 import { createId } from '@/lib/createId';
 import type { ItemEditorParams } from '@/lib/routes';
 import type { ItemDraft } from '@/sync/types';
-import { mergeEditedFields } from '@/features/inventory/mergeEditedFields';
 import type { ItemFormOutput } from './itemForm';
 
 /** Saves the editor's item. Its id is fixed when the editor opens, so repeated taps save one item. */

@@ -1,13 +1,13 @@
-import { Badge } from '@/components/Badge';
-import { WISHLIST_BADGE } from '@/features/inventory/itemLabels';
-import { useProductLookup } from '@/features/inventory/useProductLookup';
 import { useNavigation } from '@react-navigation/native';
 import { SPACING } from '@shelfwyrm/tokens';
 import type { Listing } from '@shelfwyrm/types';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { WISHLIST_BADGE } from '@/features/inventory/itemLabels';
+import { useProductLookup } from '@/features/inventory/useProductLookup';
 import { BundleArtwork } from '@/features/marketplace/BundleArtwork';
 import { describeListing, usePriceLabel } from './listingLabels';
 

@@ -1,7 +1,7 @@
 import type { FlagReason, Listing, ListingStatus } from '@shelfwyrm/types';
 import type { BadgeProps } from '@/components/Badge';
-import { CONDITION_LABELS } from '@/features/inventory/itemLabels';
 import { describeProduct } from '@/features/inventory/describeProduct';
+import { CONDITION_LABELS } from '@/features/inventory/itemLabels';
 import { joinFacts } from '@/lib/joinFacts';
 import { useFormatters } from '@/platform/useFormatters';
 

@@ -1,11 +1,11 @@
 import type { Offer, Order } from '@shelfwyrm/types';
 import type { ReactNode } from 'react';
 import { useOffers } from '@/api/offers';
+import { useOrders } from '@/api/orders';
 import { useBlockedUserIds } from '@/api/profiles';
 import { useUser } from '@/auth/SessionContext';
 import { createRequiredContext } from '@/lib/createRequiredContext';
 import type { ListState } from '@/lib/queryState';
-import { useOrders } from '@/api/orders';
 
 interface Marketplace {
   offers: ListState<Offer>;

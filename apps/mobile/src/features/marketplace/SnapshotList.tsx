@@ -5,9 +5,9 @@ import { FactList } from '@/components/FactList';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/sheets/Sheet';
-import { CONDITION_LABELS } from '@/features/inventory/itemLabels';
 import { describeProduct } from '@/features/inventory/describeProduct';
 import { ItemArtwork } from '@/features/inventory/ItemArtwork';
+import { CONDITION_LABELS } from '@/features/inventory/itemLabels';
 import { createProductFacts } from '@/features/inventory/productFacts';
 import { joinFacts } from '@/lib/joinFacts';
 

@@ -88,7 +88,7 @@ function PaymentCase({ order }: { order: Order }): ReactNode {
   const resolvePayment = useCallable('resolvePayment');
   const { formatDollars } = useFormatters();
   if (!order.pendingPayment) return null;
-  const { operationId, kind } = order.pendingPayment;
+  const { operationId, idempotencyKey, kind } = order.pendingPayment;
   const amountCents =
     kind === 'payout' ? calculateTransferCents(order) : calculateTotalCents(order);
   const appliedPrompt: ReasonPrompt = {
@@ -101,6 +101,7 @@ function PaymentCase({ order }: { order: Order }): ReactNode {
       resolvePayment.mutateAsync({
         requestId,
         operationId,
+        idempotencyKey,
         gatewayRef,
         reason: "Found in the gateway's records",
       }),
@@ -114,7 +115,13 @@ function PaymentCase({ order }: { order: Order }): ReactNode {
     submitLabel: kind === 'charge' ? 'Mark as unpaid' : 'Send it again',
     presets: ['The gateway has no record', 'The gateway declined it'],
     onSubmit: (reason, requestId) =>
-      resolvePayment.mutateAsync({ requestId, operationId, gatewayRef: null, reason }),
+      resolvePayment.mutateAsync({
+        requestId,
+        operationId,
+        idempotencyKey,
+        gatewayRef: null,
+        reason,
+      }),
   };
   return (
     <OrderCase
@@ -131,7 +138,7 @@ function PaymentCase({ order }: { order: Order }): ReactNode {
         message="Search the payment gateway for this key:"
       />
       <Text selectable variant="figureSmall">
-        {operationId}
+        {idempotencyKey}
       </Text>
     </OrderCase>
   );

@@ -126,7 +126,7 @@ const DESCRIBE_BY_STATUS: Record<
   delivered: describeDelivered,
   completed: describeCompleted,
   disputed: ({ dispute }) => ({
-    label: 'With a moderator',
+    label: 'Disputed',
     tone: 'warning',
     message: `${DISPUTE_CAUSE_LABELS[dispute?.cause ?? 'reported']} The payment is frozen until a moderator decides.`,
   }),

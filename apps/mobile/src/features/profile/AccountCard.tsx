@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { canUseMarketplace } from '@shelfwyrm/logic';
 import { SIZES } from '@shelfwyrm/tokens';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -7,9 +8,8 @@ import { Avatar } from '@/components/Avatar';
 import { RowGroup } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
-import { useCountryOptions } from './useCountryOptions';
-import { canUseMarketplace } from '@shelfwyrm/logic';
 import { RatingSummary } from './MemberRow';
+import { useCountryOptions } from './useCountryOptions';
 
 export function AccountCard(): ReactNode {
   const navigation = useNavigation();

@@ -4,6 +4,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Gavel from 'lucide-react-native/icons/gavel';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Package from 'lucide-react-native/icons/package';
 import Star from 'lucide-react-native/icons/star';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
@@ -15,7 +16,6 @@ import { Section } from '@/components/Section';
 import { useMarketplace } from '@/features/marketplace/MarketplaceProvider';
 import { SuspensionBanner } from '@/features/marketplace/SuspensionBanner';
 import { usePayoutSetup } from '@/features/marketplace/usePayoutSetup';
-import Package from 'lucide-react-native/icons/package';
 
 export function MarketplaceSection(): ReactNode {
   const navigation = useNavigation();
@@ -53,7 +53,7 @@ export function MarketplaceSection(): ReactNode {
       subtitle: address ? `${address.city}, ${address.state}` : 'Not set',
       onPress: () => navigation.navigate('Address'),
     },
-    hasAccess && {
+    (hasAccess || user.payoutAccountId !== null) && {
       icon: Landmark,
       title: 'Payout account',
       subtitle: user.payoutAccountId ? 'Connected' : 'Not set up',

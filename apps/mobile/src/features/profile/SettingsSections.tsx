@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import LogOut from 'lucide-react-native/icons/log-out';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
@@ -10,7 +12,6 @@ import { createOptions, OptionSheet } from '@/components/sheets/OptionSheet';
 import { useDisclosure } from '@/lib/useDisclosure';
 import { setPreferences, usePreferences } from '@/state/preferencesStore';
 import { SignOutSheet } from './SignOutSheet';
-import Trash from 'lucide-react-native/icons/trash';
 
 const APPEARANCE_LABELS = { system: 'Match my device', dark: 'Dark', light: 'Light' };
 
@@ -33,6 +34,11 @@ export function SettingsSections(): ReactNode {
             icon={Lightbulb}
             title="Suggest an improvement"
             onPress={() => navigation.navigate('Suggestion')}
+          />
+          <ListRow
+            icon={Info}
+            title="About Shelfwyrm"
+            onPress={() => navigation.navigate('About')}
           />
         </RowGroup>
       </Section>

@@ -2,9 +2,9 @@ import { calculateScanQuota, getUsageMonth, type ScanQuota } from '@shelfwyrm/lo
 import type { ReactNode } from 'react';
 import { useScanUsage } from '@/api/account';
 import { useUser } from '@/auth/SessionContext';
+import { useAutomaticRestore } from '@/features/billing/usePurchases';
 import { createRequiredContext } from '@/lib/createRequiredContext';
 import { useNow } from '@/lib/useNow';
-import { useAutomaticRestore } from '@/features/billing/usePurchases';
 
 const [ScanQuotaContext, useScanQuota] = createRequiredContext<ScanQuota>('ScanQuotaContext');
 export { useScanQuota };

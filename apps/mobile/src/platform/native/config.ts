@@ -14,6 +14,7 @@ const configSchema = z.object({
   functionsOrigin: z
     .url({ protocol: /^https$/, error: 'Expected an https URL' })
     .transform((url) => url.replace(/\/+$/, '')),
+  supportEmail: z.email('Expected an email address'),
   google: z.object({ webClientId: clientIdSchema, iosClientId: clientIdSchema }),
 });
 

@@ -30,10 +30,13 @@ export function createDeviceAdapters(): DeviceAdapters {
   };
 }
 
-export function createNativePlatform(config: Pick<NativeConfig, 'google'>): Platform {
+export function createNativePlatform(
+  config: Pick<NativeConfig, 'google' | 'supportEmail'>,
+): Platform {
   return {
     ...createDeviceAdapters(),
     googleSignIn: createGoogleSignIn(config.google),
+    supportEmail: config.supportEmail,
     billing: null,
     paymentCollector: null,
   };

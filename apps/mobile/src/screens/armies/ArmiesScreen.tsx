@@ -1,5 +1,4 @@
 import { sumStageCounts } from '@shelfwyrm/logic';
-import { PaintingProgress } from '@/features/painting/PaintingProgress';
 import Plus from 'lucide-react-native/icons/plus';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
@@ -13,6 +12,7 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { ArmyForm } from '@/features/armies/ArmyForm';
 import { describeArmy, useMiniatures } from '@/features/armies/useMiniatures';
 import { useSortedArmies } from '@/features/inventory/useItems';
+import { PaintingProgress } from '@/features/painting/PaintingProgress';
 import type { ScreenProps } from '@/lib/routes';
 import { useDisclosure } from '@/lib/useDisclosure';
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FloatingButton } from '@/components/FloatingButton';
 import { TabScreen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
+import { useInterruptedJobNotice } from '@/features/importExport/jobTracking';
 import { AddItemSheet } from '@/features/inventory/AddItemSheet';
 import { EmptyInventory } from '@/features/inventory/EmptyInventory';
 import { InventoryActions } from '@/features/inventory/InventoryActions';
@@ -31,6 +32,7 @@ export function InventoryScreen(): ReactNode {
   const openItem = useOpenItem();
   const pendingChangeCount = usePendingChangeCount();
   const isOnline = useIsOnline();
+  useInterruptedJobNotice();
 
   function selectVisibleItems(): void {
     setSelectedIds(

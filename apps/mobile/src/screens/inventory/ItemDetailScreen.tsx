@@ -1,6 +1,4 @@
 import { getSubstituteTarget } from '@shelfwyrm/logic';
-import { StageEditor } from '@/features/painting/StageEditor';
-import { SubstituteList } from '@/features/substitutes/SubstituteList';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -8,12 +6,14 @@ import { IconButton } from '@/components/IconButton';
 import { MissingState } from '@/components/MissingState';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
-import { CATEGORIES } from '@/features/inventory/itemLabels';
 import { DeleteItemsSheet } from '@/features/inventory/DeleteItemsSheet';
 import { ItemActions } from '@/features/inventory/ItemActions';
 import { ItemFacts } from '@/features/inventory/ItemFacts';
+import { CATEGORIES } from '@/features/inventory/itemLabels';
 import { ItemSummary } from '@/features/inventory/ItemSummary';
 import { useItem } from '@/features/inventory/useItems';
+import { StageEditor } from '@/features/painting/StageEditor';
+import { SubstituteList } from '@/features/substitutes/SubstituteList';
 import type { ScreenProps } from '@/lib/routes';
 import { useDisclosure } from '@/lib/useDisclosure';
 

@@ -3,8 +3,8 @@ import { ChipTabs } from '@/components/ChipTabs';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { ActionHistory } from '@/features/moderation/ActionHistory';
-import { ReportQueue } from '@/features/moderation/ReportQueue';
 import { DisputeQueue, PaymentQueue } from '@/features/moderation/OrderQueues';
+import { ReportQueue } from '@/features/moderation/ReportQueue';
 
 const TABS = [
   { value: 'reports', label: 'Reports', content: <ReportQueue /> },

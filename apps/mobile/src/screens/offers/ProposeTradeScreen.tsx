@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/Screen';
+import { ListingView } from '@/features/listings/ListingView';
 import { AddressGate } from '@/features/marketplace/AddressForm';
 import { TradeForm } from '@/features/offers/TradeForm';
-import { ListingView } from '@/features/listings/ListingView';
 import type { ScreenProps } from '@/lib/routes';
 
 export function ProposeTradeScreen({ navigation, route }: ScreenProps<'ProposeTrade'>): ReactNode {

@@ -1,12 +1,12 @@
-import { Button } from '@/components/Button';
-import { useExport } from '@/features/importExport/useExport';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hash from 'lucide-react-native/icons/hash';
 import Package from 'lucide-react-native/icons/package';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useCallable } from '@/api/useCallable';
+import { useSignOut } from '@/auth/useSignIn';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { PromptButtons } from '@/components/PromptButtons';
@@ -14,8 +14,8 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useExport } from '@/features/importExport/useExport';
 import type { ScreenProps } from '@/lib/routes';
-import { useSignOut } from '@/auth/useSignIn';
 
 const CONSEQUENCES = [
   {

@@ -1,15 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useUser } from '@/auth/SessionContext';
+import { Button } from '@/components/Button';
 import { TabScreen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
-import { AccountCard } from '@/features/profile/AccountCard';
-import { SettingsSections } from '@/features/profile/SettingsSections';
-import { useFormatters } from '@/platform/useFormatters';
-import { useNavigation } from '@react-navigation/native';
-import { Button } from '@/components/Button';
 import { Section } from '@/components/Section';
 import { ScanQuotaCard } from '@/features/billing/ScanQuotaCard';
+import { AccountCard } from '@/features/profile/AccountCard';
 import { MarketplaceSection } from '@/features/profile/MarketplaceSection';
+import { SettingsSections } from '@/features/profile/SettingsSections';
+import { useFormatters } from '@/platform/useFormatters';
 
 export function ProfileScreen(): ReactNode {
   const navigation = useNavigation();

@@ -14,10 +14,10 @@ import { SellerListings } from '@/features/listings/ListingRow';
 import { useMarketplace } from '@/features/marketplace/MarketplaceProvider';
 import { MemberActions } from '@/features/profile/MemberActions';
 import { describeActivity, RatingSummary } from '@/features/profile/MemberRow';
+import { RatingList } from '@/features/ratings/RatingList';
 import { joinFacts } from '@/lib/joinFacts';
 import type { ScreenProps } from '@/lib/routes';
 import { useFormatters } from '@/platform/useFormatters';
-import { RatingList } from '@/features/ratings/RatingList';
 
 export function PublicProfileScreen({ route }: ScreenProps<'PublicProfile'>): ReactNode {
   const { userId } = route.params;

@@ -1,5 +1,6 @@
 export const TEST_CONFIG = {
   firebase: { apiKey: 'test-api-key', projectId: 'demo-shelfwyrm', appId: '1:1:web:1' },
+  supportEmail: 'support@example.com',
   functionsOrigin: 'https://functions.invalid',
   google: {
     webClientId: 'web.apps.googleusercontent.com',

@@ -1,0 +1,69 @@
+import { SIZES } from '@shelfwyrm/tokens';
+import Gem from 'lucide-react-native/icons/gem';
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
+import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { RowGroup } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { Logo } from '@/components/Logo';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Section } from '@/components/Section';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { usePlatform } from '@/platform/PlatformContext';
+import { showToast } from '@/state/toastStore';
+import { version } from '../../../package.json';
+
+export function AboutScreen(): ReactNode {
+  const { supportEmail } = usePlatform();
+  const composeEmail = (): Promise<unknown> =>
+    Linking.openURL(`mailto:${supportEmail}`).catch(() =>
+      showToast('No email app is set up on this device.', 'danger'),
+    );
+  return (
+    <Screen title="About">
+      <ScrollBody>
+        <Stack align="center" gap="xs">
+          <Logo size={SIZES.illustration} />
+          <Text variant="title">Shelfwyrm</Text>
+          <Text variant="caption" color="muted">
+            Version {version}
+          </Text>
+        </Stack>
+        <Section title="Our promise">
+          <RowGroup>
+            <ListRow
+              icon={MegaphoneOff}
+              tone="paint"
+              title="No ads"
+              subtitle="Premium, scan packs and the 7.9% fee on sales pay for the app."
+            />
+            <ListRow
+              icon={Lock}
+              tone="puzzle"
+              title="We never sell your data"
+              subtitle="Export it or delete it whenever you like."
+            />
+            <ListRow
+              icon={Gem}
+              tone="miniature"
+              title="Cataloging stays free"
+              subtitle="Add as many items by hand as you want."
+            />
+          </RowGroup>
+        </Section>
+        <Section
+          title="Contact"
+          footnote="Product names belong to their makers, who don't endorse Shelfwyrm."
+        >
+          <RowGroup>
+            <ListRow icon={Mail} title="Email us" subtitle={supportEmail} onPress={composeEmail} />
+          </RowGroup>
+        </Section>
+      </ScrollBody>
+    </Screen>
+  );
+}

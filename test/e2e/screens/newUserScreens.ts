@@ -1,0 +1,93 @@
+import { createPhotoFile } from '../../support/images';
+import { openManualEditor, openScan, saveItem } from '../support/flows';
+import { previewImport } from '../support/importExport';
+import { reviewScreen } from '../support/reviewScreen';
+import { reviewPushedScreen, reviewSheet } from './navigation';
+
+const LONG_NAME =
+  'The Exceptionally Long Limited Anniversary Edition of the Grand Cathedral Terrain Set';
+const IMPORT_CSV =
+  'Brand,Line,Paint,Quantity\nCitadel,Base,Khorne Red,2\nCitadel,Layer,Moot Green,1.5\nCitadel,Shade,Nuln Oil,lots\n';
+
+async function reviewEmptyScreens(device) {
+  await reviewScreen(device, 'inventory-empty', 'Add your first item');
+  await reviewPushedScreen(device, 'Armies', 'armies-empty', 'Muster your first army', () =>
+    reviewSheet(device, 'New army', 'army-form', 'Army name'),
+  );
+  await device.tap('More');
+  await reviewPushedScreen(device, 'Wishlist', 'wishlist-empty', 'Add to wishlist');
+  await device.tap('More');
+  await reviewPushedScreen(device, 'Statistics', 'statistics-empty', 'Nothing to count yet');
+  await device.openTab('Inbox');
+  await reviewScreen(device, 'inbox-empty', 'No offers yet');
+  await device.setSettings({ connection: 'offline' });
+  await device.openTab('Discover');
+  await reviewScreen(device, 'feed-offline', "You're offline");
+  await reviewPushedScreen(device, 'Sell or trade', 'address', 'Full name');
+  await device.openTab('Hoard');
+}
+
+async function reviewScanScreens(device) {
+  await openScan(device);
+  await reviewScreen(device, 'scan-offline', 'Scanning needs a connection');
+  await device.setSettings({ connection: 'online', camera: 'Permission denied' });
+  await reviewScreen(device, 'scan-denied', 'Camera access is off');
+  await device.tap('Open Settings');
+  await device.tap('Allow the camera');
+  await reviewScreen(device, 'scan', /^Fill the frame/);
+
+  const { promise: release, resolve } = createDeferred();
+  await device.page.route('**/identifyScan', (route) => release.then(() => route.continue()));
+  await device.chooseFiles('Choose a photo', await createPhotoFile('Indie paint'));
+  await reviewScreen(device, 'scan-running', 'Reading the label…');
+  resolve();
+  await reviewScreen(device, 'scan-result', 'Review scan');
+  await device.tap('Back');
+  await reviewScreen(device, 'discard', 'Discard changes?');
+  await device.tap('Discard');
+}
+
+function createDeferred() {
+  let resolve;
+  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
+
+export async function reviewNewUserScreens(device, account) {
+  await reviewScreen(device, 'sign-in', 'Continue with Google');
+  await device.tap('Continue with Google');
+  await device.tap('Refuse the sign-in');
+  await reviewScreen(device, 'sign-in-error', 'Try again');
+
+  const { promise: release, resolve } = createDeferred();
+  await device.page.route('**/Listen/**', (route) => release.then(() => route.continue()));
+  await device.signIn(account);
+  await reviewScreen(device, 'loading', 'Opening your account');
+  resolve();
+  await reviewScreen(device, 'create-profile', 'Welcome');
+  await reviewSheet(device, /^Country/, 'country-picker', 'Albania');
+  await device.tap('Start my Hoard');
+
+  await reviewEmptyScreens(device);
+  await reviewScanScreens(device);
+
+  await openManualEditor(device);
+  await device.tap('Save');
+  await reviewScreen(device, 'editor-error', 'Enter a name');
+  await device.fill('Name', 'blood');
+  await reviewScreen(device, 'editor-suggestions', 'From the catalog');
+  await device.fill('Name', LONG_NAME);
+  await device.fill('Brand', LONG_NAME);
+  await saveItem(device);
+  await reviewScreen(device, 'item-long-name', 'Details');
+  await device.tap('Back');
+
+  await device.tap('More');
+  await reviewPushedScreen(device, 'Import from a file', 'import', 'Bring your whole collection');
+  await previewImport(device, IMPORT_CSV);
+  await reviewScreen(device, 'import-preview', 'Row 4 · Quantity');
+  await device.tap('Columns and category', 'radio');
+  await reviewScreen(device, 'import-columns', 'Your columns');
+  await device.tap('Import 2 items');
+  await reviewScreen(device, 'import-done', 'Imported 2 items');
+}

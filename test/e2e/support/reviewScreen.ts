@@ -1,0 +1,42 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const VIEWPORTS = [{ width: 320, height: 568 }, { width: 834, height: 1112 }, PHONE_VIEWPORT];
+const SCREENSHOT_DIRECTORY = process.env.SHELFWYRM_SCREENSHOT_DIRECTORY;
+const ANIMATION_DURATION_MS = 300;
+
+async function findSevereViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+async function saveScreenshots(page, name, colorScheme) {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({
+      path: path.join(SCREENSHOT_DIRECTORY, `${colorScheme}-${viewport.width}`, `${name}.png`),
+    });
+  }
+}
+
+/** Waits for `expectedText`, then runs axe in both schemes. `npm run screenshots` also saves each width. */
+export async function reviewScreen(device, name, expectedText) {
+  const { page } = device;
+  await expect(device.getText(expectedText)).toBeVisible();
+  await page.waitForTimeout(
+    SCREENSHOT_DIRECTORY ? 4 * ANIMATION_DURATION_MS : ANIMATION_DURATION_MS,
+  );
+  for (const colorScheme of ['light', 'dark']) {
+    await page.emulateMedia({ colorScheme });
+    if (SCREENSHOT_DIRECTORY) await saveScreenshots(page, name, colorScheme);
+    expect.soft(await findSevereViolations(page), `${name} in ${colorScheme}`).toEqual([]);
+  }
+}
