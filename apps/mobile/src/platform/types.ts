@@ -70,6 +70,7 @@ export interface PickedDocument {
   fileName: string;
   /** `null` when the provider does not report it. */
   byteCount: number | null;
+  /** Can be called once, because iOS moves the picked file. */
   readBytes: () => Promise<Uint8Array>;
 }
 

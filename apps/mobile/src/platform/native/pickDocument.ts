@@ -1,6 +1,9 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import { AppError, LIMITS } from '@shelfwyrm/types';
+import BlobUtil from 'react-native-blob-util';
 import type { PickedDocument } from '../types';
 import { fileStore } from './fileStore';
+import { convertUriToPath } from './fileUri';
 
 const LOCAL_FILE_NAME = 'import.csv';
 
@@ -12,7 +15,17 @@ async function readLocalCopy(uri: string): Promise<Uint8Array> {
   });
   if (copy.status === 'error')
     throw new Error(`Cannot copy the picked document: cause=${copy.copyError}`);
-  return fileStore.readBytes(copy.localUri);
+
+  const path = convertUriToPath(copy.localUri);
+  try {
+    // A provider may report no size, and reading a large file as base64 exhausts memory.
+    const { size } = await BlobUtil.fs.stat(path);
+    if (size > LIMITS.importBytes)
+      throw new AppError('import_too_large', `Local copy exceeds importBytes: size=${size}`);
+    return await fileStore.readBytes(copy.localUri);
+  } finally {
+    await BlobUtil.fs.unlink(path).catch(console.warn);
+  }
 }
 
 /** Providers label CSV files with many different types, so the picker does not filter by type. */

@@ -44,6 +44,7 @@ jest.mock('react-native-blob-util', () => ({
     dirs: { CacheDir: '/App Data/Caches', DocumentDir: '/App Data/Documents' },
     exists: jest.fn(),
     readFile: jest.fn(),
+    stat: jest.fn(),
     unlink: jest.fn(),
     writeFile: jest.fn(),
   },

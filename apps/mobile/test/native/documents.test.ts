@@ -1,0 +1,80 @@
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { LIMITS } from '@shelfwyrm/types';
+import BlobUtil from 'react-native-blob-util';
+import Share from 'react-native-share';
+import { pickDocument } from '@/platform/native/pickDocument';
+import { shareFile } from '@/platform/native/shareFile';
+
+const BYTES = Uint8Array.of(0x61, 0x2c, 0x62);
+const BASE64 = 'YSxi';
+const fs = jest.mocked(BlobUtil.fs);
+
+describe('shareFile', () => {
+  const file = { fileName: 'label #1.pdf', mimeType: 'application/pdf', bytes: BYTES };
+
+  it('shares a percent-encoded URI in the cache directory, and allows cancellation', async () => {
+    await shareFile(file);
+    expect(fs.writeFile).toHaveBeenCalledWith('/App Data/Caches/label #1.pdf', BASE64, 'base64');
+    expect(Share.open).toHaveBeenCalledWith({
+      url: 'file:///App%20Data/Caches/label%20%231.pdf',
+      type: 'application/pdf',
+      failOnCancel: false,
+    });
+  });
+
+  it('rejects without opening the share sheet when the write fails', async () => {
+    fs.writeFile.mockRejectedValueOnce(new Error('ENOSPC'));
+    await expect(shareFile(file)).rejects.toThrow('ENOSPC');
+    expect(Share.open).not.toHaveBeenCalled();
+  });
+});
+
+describe('pickDocument', () => {
+  const sourceUri = 'content://provider/document/primary%3Apaints.csv';
+  const copyPath = '/App Data/Caches/1/import.csv';
+
+  beforeEach(() => {
+    jest
+      .mocked(pick)
+      .mockResolvedValue([{ uri: sourceUri, name: 'paints.csv', size: null }] as never);
+    jest
+      .mocked(keepLocalCopy)
+      .mockResolvedValue([
+        { status: 'success', sourceUri, localUri: 'file:///App%20Data/Caches/1/import.csv' },
+      ]);
+    fs.stat.mockResolvedValue({ size: LIMITS.importBytes } as never);
+    fs.readFile.mockResolvedValue(BASE64);
+    fs.unlink.mockResolvedValue();
+  });
+
+  it('reads a local copy and deletes it', async () => {
+    const document = await pickDocument();
+    expect(document).toMatchObject({ fileName: 'paints.csv', byteCount: null });
+    expect(await document!.readBytes()).toEqual(BYTES);
+    expect(jest.mocked(keepLocalCopy).mock.lastCall![0].files[0].uri).toBe(sourceUri);
+    expect(fs.readFile).toHaveBeenCalledWith(copyPath, 'base64');
+    expect(fs.unlink).toHaveBeenCalledWith(copyPath);
+  });
+
+  it('does not read a file of unreported size that exceeds importBytes', async () => {
+    fs.stat.mockResolvedValue({ size: LIMITS.importBytes + 1 } as never);
+    const document = await pickDocument();
+    await expect(document!.readBytes()).rejects.toMatchObject({ code: 'import_too_large' });
+    expect(fs.readFile).not.toHaveBeenCalled();
+    expect(fs.unlink).toHaveBeenCalledWith(copyPath);
+  });
+
+  it('rejects when the copy fails', async () => {
+    jest
+      .mocked(keepLocalCopy)
+      .mockResolvedValue([{ status: 'error', sourceUri, copyError: 'ENOSPC' }]);
+    await expect((await pickDocument())!.readBytes()).rejects.toThrow('ENOSPC');
+  });
+
+  it('returns null on cancellation and rethrows other errors', async () => {
+    jest.mocked(pick).mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
+    expect(await pickDocument()).toBeNull();
+    jest.mocked(pick).mockRejectedValueOnce({ code: 'NULL_PRESENTER' });
+    await expect(pickDocument()).rejects.toEqual({ code: 'NULL_PRESENTER' });
+  });
+});
