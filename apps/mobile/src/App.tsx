@@ -5,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { BackendContext } from '@/api/BackendContext';
 import { createCallableClient } from '@/api/callableClient';
-import { bindConnectivity, createQueryClient } from '@/api/queryClient';
+import { bindAppFocus, bindConnectivity, createQueryClient } from '@/api/queryClient';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/ToastHost';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -26,6 +26,7 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactN
     }),
     [firebase, mediaStore, platform],
   );
+  useEffect(() => bindAppFocus(), []);
   useEffect(() => bindConnectivity(platform.network, firebase.firestore), [platform, firebase]);
   useEffect(() => void persistPreferences(platform.storage).catch(showErrorToast), [platform]);
 

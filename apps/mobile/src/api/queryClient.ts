@@ -1,5 +1,6 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
+import { AppState } from 'react-native';
 import type { NetworkMonitor } from '@/platform/types';
 
 export function createQueryClient(): QueryClient {
@@ -10,6 +11,14 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+}
+
+/** Refetches stale queries on return to the foreground. React Native has no `visibilitychange`. */
+export function bindAppFocus(): () => void {
+  const subscription = AppState.addEventListener('change', (status) =>
+    focusManager.setFocused(status !== 'background'),
+  );
+  return () => subscription.remove();
 }
 
 /**

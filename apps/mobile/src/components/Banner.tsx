@@ -3,8 +3,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { useIsOnline } from '@/platform/useIsOnline';
 import { layoutStyles } from '@/theme/layoutStyles';
@@ -30,6 +30,10 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const backgroundColor = usePalette().tones[tone].tint;
+  // VoiceOver and TalkBack do not announce role="alert" when it appears.
+  useEffect(() => {
+    if (tone === 'danger') AccessibilityInfo.announceForAccessibility(message);
+  }, [tone, message]);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}

@@ -3,6 +3,7 @@ import { Component, type ReactNode } from 'react';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { ScreenFrame } from './Screen';
+import { ScrollBody } from './ScrollBody';
 
 /** Replaces a tree that failed to render with a way to start it again. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
@@ -16,14 +17,16 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
     if (!this.state.hasError) return this.props.children;
     return (
       <ScreenFrame>
-        <EmptyState
-          icon={TriangleAlert}
-          tone="danger"
-          title="Something went wrong"
-          message="Everything you saved is safe. Restart to carry on."
-        >
-          <Button label="Restart" onPress={() => this.setState({ hasError: false })} />
-        </EmptyState>
+        <ScrollBody>
+          <EmptyState
+            icon={TriangleAlert}
+            tone="danger"
+            title="Something went wrong"
+            message="Everything you saved is safe. Restart to carry on."
+          >
+            <Button label="Restart" onPress={() => this.setState({ hasError: false })} />
+          </EmptyState>
+        </ScrollBody>
       </ScreenFrame>
     );
   }

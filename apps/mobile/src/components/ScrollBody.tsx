@@ -1,5 +1,6 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { SPACING } from '@shelfwyrm/tokens';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,20 +17,20 @@ interface ScrollBodyProps {
 /** A screen's scrolling content. It keeps the focused field above the keyboard and the footer. */
 export function ScrollBody({ footer, children }: ScrollBodyProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const marginBottom = footer || isAboveTabBar ? 0 : bottom;
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
         tabIndex={0}
         bottomOffset={footerHeight + SPACING.xl}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layoutStyles.grow}
         style={layoutStyles.fill}
       >
-        <Stack
-          gap="gutter"
-          style={[layoutStyles.readableWidth, styles.content, !footer && { marginBottom: bottom }]}
-        >
+        <Stack gap="gutter" style={[layoutStyles.readableWidth, styles.content, { marginBottom }]}>
           {children}
         </Stack>
       </KeyboardAwareScrollView>

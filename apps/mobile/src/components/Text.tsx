@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { usePalette } from '@/theme/ThemeContext';
 
+/** The 200% that WCAG requires. At iOS's maximum of 357%, a header and a footer fill the window. */
+export const MAX_FONT_SCALE = 2;
+
 export type ForegroundColor = Tone | 'text' | 'muted' | 'onAccent';
 
 export function getForegroundColor(palette: Palette, color: ForegroundColor): string {
@@ -28,6 +31,7 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         styles[variant],

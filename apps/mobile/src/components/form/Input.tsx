@@ -1,7 +1,8 @@
-import { SPACING, TYPOGRAPHY } from '@shelfwyrm/tokens';
+import { PALETTES, SPACING, TYPOGRAPHY } from '@shelfwyrm/tokens';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '@/theme/ThemeContext';
+import { MAX_FONT_SCALE } from '../Text';
 import { useControlStyles, type ControlStatus } from './useControlStyles';
 
 export interface InputProps extends TextInputProps {
@@ -34,6 +35,8 @@ export function Input({
       {leading}
       <TextInput
         {...props}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        keyboardAppearance={palette === PALETTES.dark ? 'dark' : 'light'}
         placeholderTextColor={palette.textMuted}
         style={[styles.input, { color: palette.text }, style]}
         onFocus={(event) => {

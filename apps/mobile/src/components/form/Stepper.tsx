@@ -2,10 +2,14 @@ import { SIZES } from '@shelfwyrm/tokens';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../IconButton';
 import { Row } from '../Stack';
+import { MAX_FONT_SCALE } from '../Text';
 import { Input } from './Input';
+
+/** The width of four digits at a font scale of 1. */
+const DIGITS_WIDTH = 36;
 
 interface StepperProps {
   label: string;
@@ -18,6 +22,7 @@ interface StepperProps {
 /** An integer from `min` to `max` that can be stepped or typed. */
 export function Stepper({ label, value, min, max, onChange }: StepperProps): ReactNode {
   const [isCleared, setIsCleared] = useState(false);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   function changeValue(nextValue: number, isEmptyText = false): void {
     setIsCleared(isEmptyText);
@@ -32,7 +37,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
         isDisabled={value <= min}
         onPress={() => changeValue(value - 1)}
       />
-      <View style={styles.inputBox}>
+      <View style={{ width: SIZES.illustration + DIGITS_WIDTH * (fontScale - 1) }}>
         <Input
           aria-label={label}
           inputMode="numeric"
@@ -55,6 +60,5 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
 }
 
 const styles = StyleSheet.create({
-  inputBox: { width: SIZES.illustration },
   input: { textAlign: 'center' },
 });

@@ -36,6 +36,7 @@ export function TextField<Values extends FieldValues, Output>({
         {...inputProps}
         ref={ref}
         aria-label={label}
+        accessibilityHint={error?.message ?? hint}
         value={value}
         onChangeText={(text) => {
           onChange(text);

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { RowGroup } from '../Card';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { Sheet } from './Sheet';
@@ -12,16 +13,27 @@ interface MenuSheetProps {
 
 /** A list of actions, each of which closes the sheet. */
 export function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactNode {
+  const [pendingAction, setPendingAction] = useState<ListRowProps>();
+
   function runAction(action: ListRowProps): void {
     onClose();
     action.onPress?.();
   }
+
+  // UIKit can drop a presentation, such as the share sheet's, that overlaps a modal's dismissal.
+  const selectAction = Platform.OS === 'ios' ? setPendingAction : runAction;
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      onHidden={pendingAction && (() => runAction(pendingAction))}
+    >
       <RowGroup>
         {actions.map(
           (action) =>
-            action && <ListRow key={action.title} {...action} onPress={() => runAction(action)} />,
+            action && (
+              <ListRow key={action.title} {...action} onPress={() => selectAction(action)} />
+            ),
         )}
       </RowGroup>
     </Sheet>

@@ -42,6 +42,7 @@ export function ReasonSheet({
     resolver: zodResolver(formSchema),
     defaultValues: { preset: '', reason: '' },
   });
+  const presetBinding = useFieldBinding(form.control, 'preset');
   const requestId = useRequestId();
   const submission = useMutation({
     mutationFn: (reason: string) => onSubmit(reason, requestId),
@@ -65,7 +66,7 @@ export function ReasonSheet({
         <ChipField
           label="Reason"
           options={presets.map((preset) => ({ value: preset, label: preset }))}
-          {...useFieldBinding(form.control, 'preset')}
+          {...presetBinding}
         />
       )}
       <TextField control={form.control} name="reason" label={inputLabel} multiline />

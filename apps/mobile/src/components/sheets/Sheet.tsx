@@ -20,6 +20,8 @@ interface SheetProps {
   isDirty?: boolean;
   /** Fills the window's height and leaves scrolling to `children`, for a virtualized list. */
   isFullHeight?: boolean;
+  /** iOS only. Setting it hides the sheet; it is called once UIKit has dismissed the modal. */
+  onHidden?: () => void;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -30,6 +32,7 @@ export function Sheet({
   onClose,
   isDirty = false,
   isFullHeight,
+  onHidden,
   footer,
   children,
 }: SheetProps): ReactNode {
@@ -44,11 +47,17 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
+      visible={!onHidden}
+      onDismiss={onHidden}
       onRequestClose={dismiss}
     >
       <GestureHandlerRootView style={layoutStyles.fill}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={styles.container}
+        >
           <Pressable
             aria-hidden
             tabIndex={-1}
@@ -57,6 +66,7 @@ export function Sheet({
             style={[!isFullHeight && layoutStyles.grow, { height: top + SPACING.xl }]}
           />
           <Animated.View
+            onAccessibilityEscape={dismiss}
             style={[
               layoutStyles.readableWidth,
               styles.panel,

@@ -23,7 +23,12 @@ export function useSheetMotion(onClose: () => void, isDraggable: boolean): Sheet
   useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
 
   function dismiss(): void {
-    offsetY.set(withTiming(height, SLIDE_TIMING, () => scheduleOnRN(onClose)));
+    offsetY.set(
+      withTiming(height, SLIDE_TIMING, (isFinished) => {
+        // An interrupted animation also runs its callback.
+        if (isFinished) scheduleOnRN(onClose);
+      }),
+    );
   }
 
   const dragGesture = usePanGesture({

@@ -30,6 +30,8 @@ export function OfferThread({ offer }: { offer: Offer }): ReactNode {
     if (isReadingUnread) markOfferRead({ offerId: offer.id });
   }, [isReadingUnread, markOfferRead, offer.id, offer.updatedAt]);
 
+  // The view measures itself within its parent, which must start at the top of the window. The
+  // offset lets the keyboard cover the composer's bottom inset.
   return (
     <KeyboardAvoidingView
       behavior="padding"
