@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   '@?firebase',
   '@bam.tech',
   '@shopify/flash-list',
+  'culori',
   'lucide-react-native',
   'reanimated-color-picker',
   'uuid',
