@@ -1,3 +1,4 @@
+import { copyFileSync, existsSync } from 'node:fs';
 import path from 'node:path';
 import { bundleFunctions } from './bundleFunctions';
 
@@ -8,3 +9,7 @@ const build = await bundleFunctions(
   path.join(packageDirectory, 'dist'),
 );
 await build.dispose();
+
+// The Firebase CLI reads parameter values from the deployed directory.
+const envPath = path.join(packageDirectory, '.env');
+if (existsSync(envPath)) copyFileSync(envPath, path.join(packageDirectory, 'dist/.env'));

@@ -79,6 +79,21 @@ export const itemContentSchema = z.object({
 });
 export type ItemContent = z.infer<typeof itemContentSchema>;
 
+/** The optional single-line text fields of an item. */
+export const SHORT_TEXT_FIELDS = [
+  'brand',
+  'line',
+  'colorName',
+  'capacity',
+  'edition',
+  'system',
+  'publisher',
+  'faction',
+  'productCode',
+  'barcode',
+  'storageLocation',
+] as const satisfies (keyof ItemContent)[];
+
 /** Firestore documents also hold `updatedAt`, a server timestamp that only the pull reads. */
 export const syncMetadataSchema = z.object({
   id: idSchema,

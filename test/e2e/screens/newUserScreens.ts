@@ -36,21 +36,14 @@ async function reviewScanScreens(device) {
   await device.tap('Allow the camera');
   await reviewScreen(device, 'scan', /^Fill the frame/);
 
-  const { promise: release, resolve } = createDeferred();
-  await device.page.route('**/identifyScan', (route) => release.then(() => route.continue()));
+  const resumeRequests = await device.pauseRequests('**/identifyScan');
   await device.chooseFiles('Choose a photo', await createPhotoFile('Indie paint'));
   await reviewScreen(device, 'scan-running', 'Reading the label…');
-  resolve();
+  resumeRequests();
   await reviewScreen(device, 'scan-result', 'Review scan');
   await device.tap('Back');
   await reviewScreen(device, 'discard', 'Discard changes?');
   await device.tap('Discard');
-}
-
-function createDeferred() {
-  let resolve;
-  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
 }
 
 export async function reviewNewUserScreens(device, account) {
@@ -59,11 +52,10 @@ export async function reviewNewUserScreens(device, account) {
   await device.tap('Refuse the sign-in');
   await reviewScreen(device, 'sign-in-error', 'Try again');
 
-  const { promise: release, resolve } = createDeferred();
-  await device.page.route('**/Listen/**', (route) => release.then(() => route.continue()));
+  const resumeRequests = await device.pauseRequests('**/Listen/**');
   await device.signIn(account);
   await reviewScreen(device, 'loading', 'Opening your account');
-  resolve();
+  resumeRequests();
   await reviewScreen(device, 'create-profile', 'Welcome');
   await reviewSheet(device, /^Country/, 'country-picker', 'Albania');
   await device.tap('Start my Hoard');

@@ -56,6 +56,14 @@ export async function openDevice(browser, contextOptions = {}) {
       await (await fileChooser).setFiles(files);
     },
 
+    /** Holds the requests that match `urlPattern` until the returned function is called. */
+    async pauseRequests(urlPattern) {
+      let resumeRequests;
+      const resumption = new Promise((resolve) => (resumeRequests = resolve));
+      await page.route(urlPattern, (route) => resumption.then(() => route.fallback()));
+      return resumeRequests;
+    },
+
     /** Cuts the network. The app's own files still load, as they do on a phone. */
     async setOffline(isOffline) {
       if (isOffline) {

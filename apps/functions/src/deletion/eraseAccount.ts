@@ -14,6 +14,9 @@ import { queryDocuments } from '../runtime/documents';
 import { anonymizeOrder } from './anonymizeOrder';
 import { getAccountDeletions } from './deletionRecords';
 
+/** The SDK's default of 500 would take over three minutes for 100,000 items. */
+const DELETES_PER_SECOND = 5_000;
+
 async function forEachDocument(
   query: Query,
   action: (reference: DocumentReference) => Promise<unknown>,
@@ -38,11 +41,14 @@ async function deleteOwnReports(context: ServerContext, userId: string): Promise
  */
 export async function eraseAccount(context: ServerContext, userId: string): Promise<void> {
   const { firestore, auth } = context;
+  const bulkWriter = firestore.bulkWriter({
+    throttling: { initialOpsPerSecond: DELETES_PER_SECOND },
+  });
 
   async function deleteTree(reference: DocumentReference): Promise<void> {
     await deleteMediaByPrefix(firestore, reference.path);
     for (const collection of await reference.listCollections())
-      await firestore.recursiveDelete(collection);
+      await firestore.recursiveDelete(collection, bulkWriter);
     await reference.delete();
   }
 
@@ -78,6 +84,7 @@ export async function eraseAccount(context: ServerContext, userId: string): Prom
   );
   await getPublicProfiles(firestore).doc(userId).delete();
   await deleteTree(getUsers(firestore).doc(userId));
+  await bulkWriter.close();
 
   // Unlike `deleteUser`, this succeeds for a user that is already deleted.
   const [failure] = (await auth.deleteUsers([userId])).errors;

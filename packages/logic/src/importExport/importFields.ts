@@ -1,3 +1,5 @@
+import { SHORT_TEXT_FIELDS } from '@shelfwyrm/types';
+
 /** The labels are also the headers of an export, so each is a header synonym of its field. */
 export const IMPORT_FIELD_LABELS = {
   name: 'Name',
@@ -39,17 +41,4 @@ export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
 export const IMPORT_FIELDS = Object.keys(IMPORT_FIELD_LABELS) as ImportField[];
 
 /** The item fields that are copied verbatim. */
-export const TEXT_FIELDS = [
-  'name',
-  'brand',
-  'line',
-  'colorName',
-  'capacity',
-  'edition',
-  'system',
-  'publisher',
-  'faction',
-  'productCode',
-  'barcode',
-  'storageLocation',
-] as const;
+export const TEXT_FIELDS = ['name', ...SHORT_TEXT_FIELDS] as const;

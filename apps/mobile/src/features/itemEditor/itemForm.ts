@@ -1,25 +1,11 @@
 import { formatMoneyInput, parseMoney } from '@shelfwyrm/logic';
-import { itemContentSchema, type ItemContent } from '@shelfwyrm/types';
+import { itemContentSchema, SHORT_TEXT_FIELDS, type ItemContent } from '@shelfwyrm/types';
 import { z } from 'zod';
 import type { PhotoReference } from '@/features/photos/Photo';
 import { normalizeColorHex } from '@/lib/normalizeColorHex';
 import type { DeviceLocale } from '@/platform/types';
 
-export const OPTIONAL_TEXT_FIELDS = [
-  'brand',
-  'line',
-  'colorName',
-  'colorHex',
-  'capacity',
-  'edition',
-  'system',
-  'publisher',
-  'faction',
-  'productCode',
-  'barcode',
-  'storageLocation',
-  'notes',
-] as const;
+export const OPTIONAL_TEXT_FIELDS = [...SHORT_TEXT_FIELDS, 'colorHex', 'notes'] as const;
 export type OptionalTextField = (typeof OPTIONAL_TEXT_FIELDS)[number];
 
 const formOutputSchema = itemContentSchema
@@ -78,4 +64,22 @@ export function createItemFormSchema(
       };
     })
     .pipe(formOutputSchema);
+}
+
+const carriedFieldsSchema = itemContentSchema.pick({
+  category: true,
+  brand: true,
+  line: true,
+  capacity: true,
+  system: true,
+  faction: true,
+  armyId: true,
+  storageLocation: true,
+  ownershipStatus: true,
+  currencyCode: true,
+});
+
+/** Returns the fields that "Save and add another" carries over to the next item. */
+export function pickCarriedFields(content: ItemContent): Partial<ItemContent> {
+  return carriedFieldsSchema.parse(content);
 }

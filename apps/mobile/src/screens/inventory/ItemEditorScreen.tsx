@@ -4,6 +4,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { DiscardGuard, leaveAfterSave } from '@/components/sheets/DiscardGuard';
+import { pickCarriedFields } from '@/features/itemEditor/itemForm';
 import { ItemFormFields } from '@/features/itemEditor/ItemFormFields';
 import { ScanResultBanner } from '@/features/itemEditor/ScanResultBanner';
 import { useItemForm } from '@/features/itemEditor/useItemForm';
@@ -33,32 +34,8 @@ export function ItemEditorScreen({
 
   function startNextItem(draft: ItemDraft): void {
     showToast(`Saved ${draft.name}`);
-    const {
-      category,
-      brand,
-      line,
-      capacity,
-      system,
-      faction,
-      armyId,
-      storageLocation,
-      ownershipStatus,
-      currencyCode,
-    } = draft;
-    const fields = {
-      category,
-      brand,
-      line,
-      capacity,
-      system,
-      faction,
-      armyId,
-      storageLocation,
-      ownershipStatus,
-      currencyCode,
-    };
     if (params.mode === 'scan') navigation.replace('Scan');
-    else navigation.replace('ItemEditor', { mode: 'create', fields });
+    else navigation.replace('ItemEditor', { mode: 'create', fields: pickCarriedFields(draft) });
   }
 
   function createSubmitHandler(onSuccess: (draft: ItemDraft) => void): () => Promise<void> {

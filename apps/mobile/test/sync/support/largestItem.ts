@@ -1,19 +1,6 @@
-import { createItemContent, LIMITS } from '@shelfwyrm/types';
+import { createItemContent, LIMITS, SHORT_TEXT_FIELDS } from '@shelfwyrm/types';
 
-export const SHORT_TEXT_FIELD_NAMES = [
-  'name',
-  'brand',
-  'line',
-  'colorName',
-  'capacity',
-  'edition',
-  'system',
-  'publisher',
-  'faction',
-  'productCode',
-  'barcode',
-  'storageLocation',
-];
+export const SHORT_TEXT_FIELD_NAMES = ['name', ...SHORT_TEXT_FIELDS];
 
 /** Returns item content with every field at its limit, and text that repeats `character`. */
 export function createLargestItemContent(character) {
