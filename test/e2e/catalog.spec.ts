@@ -26,8 +26,13 @@ test('offers to raise the quantity of a scanned paint that is already owned', as
   await openScan(user);
   await user.tap('Capture');
   await expect(user.getText('You already own 2')).toBeVisible();
+  await user.fill('Notes', 'Spare pot');
   await user.tap('Make it 3');
-  await expect.poll(() => readLiveItems(user.userId)).toMatchObject([{ quantity: 3 }]);
+  await expect
+    .poll(() => readLiveItems(user.userId))
+    .toMatchObject([
+      { quantity: 3, notes: 'Spare pot', capacity: '12 ml', photoKeys: [expect.any(String)] },
+    ]);
 });
 
 test('matches a duplicate by product code, and keeps another line separate', async ({
@@ -55,4 +60,16 @@ test('matches a duplicate by product code, and keeps another line separate', asy
   await expect(user.getText(/You already own/)).toBeHidden();
   await saveItem(user);
   await expect.poll(() => readLiveItems(user.userId)).toHaveLength(3);
+});
+
+test('keeps saved fields that a suggestion does not have', async ({ startUser }) => {
+  const user = await startUser({
+    items: [createTestItem('Settlers', { category: 'board_game', edition: '5th, signed' })],
+  });
+  await user.tap(/^Settlers/);
+  await user.tap('Edit');
+  await user.fill('Name', 'Wingspa');
+  await user.tap(/^Wingspan Stonemaier/);
+  await saveItem(user);
+  await expect(user.getFact('Edition')).toContainText('5th, signed');
 });

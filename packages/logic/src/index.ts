@@ -7,6 +7,7 @@ export * from './durations';
 export * from './getOrCreate';
 export * from './importExport';
 export * from './marketplace';
+export * from './mergeDuplicate';
 export * from './money';
 export * from './orders';
 export * from './productMatching';

@@ -1,20 +1,23 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { isSameProduct } from '@shelfwyrm/logic';
+import type { Item } from '@shelfwyrm/types';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useInventory, useInventoryState } from '@/auth/SessionContext';
+import { useInventoryState } from '@/auth/SessionContext';
 import { Banner } from '@/components/Banner';
 import { describeProduct } from '@/features/inventory/describeProduct';
 import { joinFacts } from '@/lib/joinFacts';
-import { showErrorToast } from '@/state/toastStore';
 import { useFormProduct } from './productFields';
 import type { ItemForm } from './useItemForm';
 
 /** Offers to update the matching item in the inventory instead of adding a second one. */
-export function DuplicateBanner({ form }: { form: ItemForm }): ReactNode {
-  const navigation = useNavigation();
-  const { saveItems } = useInventory();
+export function DuplicateBanner({
+  form,
+  onMerge,
+}: {
+  form: ItemForm;
+  onMerge: (duplicate: Item) => void;
+}): ReactNode {
   const items = useInventoryState((state) => state.items);
   const product = useFormProduct(form);
   const [addedQuantity, ownershipStatus] = useWatch({
@@ -32,11 +35,6 @@ export function DuplicateBanner({ form }: { form: ItemForm }): ReactNode {
   const isOwned = ownedMatches.length > 0;
   const ownedQuantity = ownedMatches.reduce((total, item) => total + item.quantity, 0);
   const quantity = (isOwned ? match.quantity : 0) + addedQuantity;
-  const updateMatch = (): Promise<void> =>
-    saveItems([{ ...match, quantity, ownershipStatus: 'owned' }]).then(
-      () => navigation.dispatch(StackActions.replace('ItemDetail', { itemId: match.id })),
-      showErrorToast,
-    );
 
   return (
     <Banner
@@ -46,7 +44,10 @@ export function DuplicateBanner({ form }: { form: ItemForm }): ReactNode {
       message={joinFacts(match.name, describeProduct(match))}
       action={
         ownershipStatus === 'owned'
-          ? { label: isOwned ? `Make it ${quantity}` : 'Move it to my Hoard', onPress: updateMatch }
+          ? {
+              label: isOwned ? `Make it ${quantity}` : 'Move it to my Hoard',
+              onPress: () => onMerge(match),
+            }
           : undefined
       }
     />

@@ -1,3 +1,4 @@
+import type { Item } from '@shelfwyrm/types';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
@@ -16,10 +17,11 @@ import type { ItemForm } from './useItemForm';
 
 interface ItemFormFieldsProps {
   form: ItemForm;
-  shouldDetectDuplicates: boolean;
+  /** Enables duplicate detection. */
+  onMerge?: (duplicate: Item) => void;
 }
 
-export function ItemFormFields({ form, shouldDetectDuplicates }: ItemFormFieldsProps): ReactNode {
+export function ItemFormFields({ form, onMerge }: ItemFormFieldsProps): ReactNode {
   const category = useFieldBinding(form.control, 'category');
   const photos = useFieldBinding(form.control, 'photos');
   const army = useFieldBinding(form.control, 'armyId');
@@ -39,13 +41,13 @@ export function ItemFormFields({ form, shouldDetectDuplicates }: ItemFormFieldsP
         {...category}
       />
       <NameField form={form} />
-      {shouldDetectDuplicates && <DuplicateBanner form={form} />}
+      {onMerge && <DuplicateBanner form={form} onMerge={onMerge} />}
       <PhotosField photos={photos.value} onChange={photos.onChange} />
       {primaryFields.map((name) => (
         <ItemTextField key={name} form={form} name={name} />
       ))}
       {category.value === 'miniature' && <ArmyField {...army} />}
-      <OwnershipFields control={form.control} />
+      <OwnershipFields control={form.control} lockedQuantity={form.lockedQuantity} />
       <ItemTextField form={form} name="notes" />
       {isExpanded ? (
         secondaryFields.map((name) => <ItemTextField key={name} form={form} name={name} />)

@@ -37,11 +37,13 @@ function useSuggestions(form: ItemForm, typedName: string): ProductFields[] {
 /** The name input, with a scan's next best matches until the user types, and catalog suggestions after. */
 export function NameField({ form }: { form: ItemForm }): ReactNode {
   const [typedName, setTypedName] = useState<string | null>(null);
+  const [appliedProduct, setAppliedProduct] = useState(form.identification?.result?.fields ?? {});
   const suggestions = useSuggestions(form, typedName ?? '');
-  const products = typedName === null ? form.scanAlternatives : suggestions;
+  const products = typedName === null ? (form.identification?.alternatives ?? []) : suggestions;
 
   function selectProduct(product: ProductFields): void {
-    applyProduct(form, product);
+    applyProduct(form, product, appliedProduct);
+    setAppliedProduct(product);
     setTypedName('');
     Keyboard.dismiss();
   }

@@ -16,18 +16,20 @@ const CONDITION_OPTIONS = createOptions(CONDITION_LABELS);
 const OWNERSHIP_OPTIONS = createOptions({ owned: 'I own it', wishlist: 'On my wishlist' });
 
 /** The fields that describe the user's own copy of a product. */
-export function OwnershipFields({ control }: Pick<ItemForm, 'control'>): ReactNode {
+export function OwnershipFields({
+  control,
+  lockedQuantity,
+}: Pick<ItemForm, 'control' | 'lockedQuantity'>): ReactNode {
+  const ownershipStatus = useFieldBinding(control, 'ownershipStatus');
   return (
     <>
-      <ChipField
-        label="Status"
-        options={OWNERSHIP_OPTIONS}
-        {...useFieldBinding(control, 'ownershipStatus')}
-      />
+      {lockedQuantity === null && (
+        <ChipField label="Status" options={OWNERSHIP_OPTIONS} {...ownershipStatus} />
+      )}
       <Field label="Quantity">
         <Stepper
           label="Quantity"
-          min={0}
+          min={lockedQuantity ?? 0}
           max={LIMITS.quantity}
           {...useFieldBinding(control, 'quantity')}
         />

@@ -12,10 +12,17 @@ export function useFormProduct({ control }: ItemForm): ProductFields {
   ) as ProductFields;
 }
 
-/** Fills the form from `product`. Where the catalog has no value, only text that the user typed is kept. */
-export function applyProduct(form: ItemForm, product: ProductFields): void {
+/**
+ * Fills the form from `product`. A field that it lacks is cleared only if it still holds the value of
+ * `previousProduct`, which a scan or an earlier suggestion supplied.
+ */
+export function applyProduct(
+  form: ItemForm,
+  product: ProductFields,
+  previousProduct: Partial<ProductFields>,
+): void {
   for (const name of PRODUCT_FIELD_NAMES) {
-    if (product[name] === null && form.getFieldState(name).isTouched) continue;
+    if (product[name] === null && form.getValues(name) !== previousProduct[name]) continue;
     form.setValue(name, product[name] ?? '', { shouldDirty: true });
   }
   form.clearErrors(PRODUCT_FIELD_NAMES);

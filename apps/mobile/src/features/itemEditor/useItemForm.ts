@@ -3,9 +3,9 @@ import {
   CONFIDENCE_THRESHOLD,
   createItemContent,
   itemContentSchema,
+  type Identification,
   type Item,
   type ItemContent,
-  type ProductFields,
 } from '@shelfwyrm/types';
 import { useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -24,7 +24,9 @@ export interface ItemForm extends UseFormReturn<ItemFormValues, unknown, ItemFor
   initialContent: ItemContent;
   /** The fields that a scan filled with low confidence and the user has not changed. */
   uncertainFields: readonly string[];
-  scanAlternatives: readonly ProductFields[];
+  /** The quantity of an item that is listed or in a trade, which cannot be lowered. */
+  lockedQuantity: number | null;
+  identification: Identification | undefined;
 }
 
 function createInitialContent(params: ItemEditorParams, sourceItem: Item | undefined): ItemContent {
@@ -49,10 +51,20 @@ export function useItemForm(params: ItemEditorParams): ItemForm {
   });
 
   const { dirtyFields } = form.formState;
-  const confidence = params.mode === 'scan' ? params.identification.result?.confidence : undefined;
-  const uncertainFields = Object.entries(confidence ?? {})
+  const identification = params.mode === 'scan' ? params.identification : undefined;
+  const uncertainFields = Object.entries(identification?.result?.confidence ?? {})
     .filter(([field, score]) => score < CONFIDENCE_THRESHOLD && !(field in dirtyFields))
     .map(([field]) => field);
-  const scanAlternatives = params.mode === 'scan' ? params.identification.alternatives : [];
-  return { ...form, initialContent, uncertainFields, scanAlternatives };
+
+  const isLocked =
+    params.mode === 'edit' &&
+    sourceItem !== undefined &&
+    (sourceItem.listedIn ?? sourceItem.tradeOfferId) !== null;
+  return {
+    ...form,
+    initialContent,
+    uncertainFields,
+    identification,
+    lockedQuantity: isLocked ? sourceItem.quantity : null,
+  };
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useInventoryState } from '@/auth/SessionContext';
 import { FloatingButton } from '@/components/FloatingButton';
 import { TabScreen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -31,6 +32,7 @@ export function InventoryScreen(): ReactNode {
   const addSheet = useDisclosure();
   const openItem = useOpenItem();
   const pendingChangeCount = usePendingChangeCount();
+  const hasPulled = useInventoryState((state) => state.hasPulled);
   const isOnline = useIsOnline();
   useInterruptedJobNotice();
 
@@ -44,7 +46,7 @@ export function InventoryScreen(): ReactNode {
     <TabScreen
       title="Hoard"
       summary={joinFacts(
-        formatCount(items.length, 'item'),
+        items.length > 0 || hasPulled ? formatCount(items.length, 'item') : 'Loading',
         !isOnline && 'Offline',
         pendingChangeCount > 0 && `${pendingChangeCount} waiting to sync`,
       )}

@@ -1,5 +1,6 @@
+import type { Item } from '@shelfwyrm/types';
 import type { ReactNode } from 'react';
-import { ErrorBanner } from '@/components/Banner';
+import { Banner, ErrorBanner } from '@/components/Banner';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -38,8 +39,11 @@ export function ItemEditorScreen({
     else navigation.replace('ItemEditor', { mode: 'create', fields: pickCarriedFields(draft) });
   }
 
-  function createSubmitHandler(onSuccess: (draft: ItemDraft) => void): () => Promise<void> {
-    return form.handleSubmit((output) => saveItem.mutate(output, { onSuccess }));
+  function createSubmitHandler(
+    onSuccess: (draft: ItemDraft) => void,
+    duplicate?: Item,
+  ): () => Promise<void> {
+    return form.handleSubmit((output) => saveItem.mutate({ ...output, duplicate }, { onSuccess }));
   }
 
   return (
@@ -72,7 +76,17 @@ export function ItemEditorScreen({
             hasUncertainFields={form.uncertainFields.length > 0}
           />
         )}
-        <ItemFormFields form={form} shouldDetectDuplicates={!('itemId' in params)} />
+        {form.lockedQuantity !== null && (
+          <Banner message="This item is in a listing or a trade, which keeps the details it started with. Its quantity can't go down until that ends." />
+        )}
+        <ItemFormFields
+          form={form}
+          onMerge={
+            'itemId' in params
+              ? undefined
+              : (duplicate) => void createSubmitHandler(showSavedItem, duplicate)()
+          }
+        />
       </ScrollBody>
       <DiscardGuard isDirty={form.formState.isDirty || params.mode === 'scan'} />
     </Screen>
