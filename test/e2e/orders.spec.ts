@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { rateOrder } from '@shelfwyrm/functions/ratings/rateOrder';
 import { writeFaults } from '../../dev/functions/devSettings';
-import { adminFirestore, createCallContext } from '../support/emulators';
+import { adminFirestore, createCallContext, readAdminDocument } from '../support/emulators';
 import { readLiveItems } from '../support/items';
 import { createTestAccount } from '../support/testAccounts';
 import { expect, test } from './support/fixtures';
@@ -119,6 +119,13 @@ test('keeps an order unpaid after a decline and charges once for three taps on P
   await expect(buyer.getControl('heading', 'Paid, in escrow')).toBeVisible();
   const [order] = await findOrders('buyerId', buyer);
   expect(await readMoneyMovements(order)).toEqual([`capture ${10_000 + order.shippingCents}`]);
+
+  await buyer.tap('Messages');
+  await buyer.fill('Message', 'Please pack it well');
+  await buyer.tap('Send');
+  await expect
+    .poll(() => readAdminDocument(`offers/${order.offerId}`))
+    .toMatchObject({ unreadUserId: order.sellerId });
 });
 
 test('shows the paid order when the checkout response is lost', async ({ startUser }) => {

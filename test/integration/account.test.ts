@@ -2,7 +2,7 @@ import { signOut } from 'firebase/auth';
 import { doc, updateDoc } from 'firebase/firestore';
 import { expect, it } from 'vitest';
 import { readAdminDocument } from '../support/emulators';
-import { createGoogleAccount } from '../support/testAccounts';
+import { createGoogleAccount, createTestAccount } from '../support/testAccounts';
 import { createTestUser, signInDevice } from '../support/testUsers';
 
 it('creates a profile once and ignores server-only fields in the request', async () => {
@@ -43,4 +43,15 @@ it('copies a changed display name to the public profile', async () => {
   await expect
     .poll(() => readAdminDocument(`publicProfiles/${user.userId}`))
     .toMatchObject({ displayName: 'Renamed' });
+});
+
+it.each([
+  ['Venmo me 503-555-0142', 'Collector'],
+  ['\u200B', 'Collector'],
+  ['Dick Grayson', 'Dick Grayson'],
+])('publishes the display name %j as %j', async (displayName, expectedName) => {
+  const { userId } = await createTestAccount({ displayName });
+  expect(await readAdminDocument(`publicProfiles/${userId}`)).toMatchObject({
+    displayName: expectedName,
+  });
 });

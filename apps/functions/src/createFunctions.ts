@@ -47,7 +47,7 @@ export function createFunctions(dependencies: ServerDependencies): Record<string
       async ({ data, params }) => {
         const hasChanged = (field: string): boolean =>
           data?.before.get(field) !== data?.after.get(field);
-        if (hasChanged('displayName')) await copyDisplayName(dependencies.firestore, params.userId);
+        if (hasChanged('displayName')) await copyDisplayName(dependencies, params.userId);
         if (hasChanged('country'))
           await applySuspension(await createServerContext(dependencies), params.userId);
       },

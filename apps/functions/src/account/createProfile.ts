@@ -3,6 +3,7 @@ import { restoreRetainedState } from '../deletion/restoreRetainedState';
 import type { CallableHandler } from '../runtime/context';
 import { findDocument } from '../runtime/documents';
 import { runUnitOfWork } from '../runtime/unitOfWork';
+import { selectPublicName } from './selectPublicName';
 import { getPublicProfiles, getUsers } from './users';
 
 export const createProfile: CallableHandler<'createProfile'> = (
@@ -38,6 +39,7 @@ export const createProfile: CallableHandler<'createProfile'> = (
     transaction.create(reference, user);
     transaction.set(getPublicProfiles(firestore).doc(user.id), {
       ...publicFields,
+      displayName: await selectPublicName(context, displayName),
       saleCount: 0,
       tradeCount: 0,
     });

@@ -12,6 +12,7 @@ import { getPublicProfiles } from '../account/users';
 import { setItemLocks } from '../inventory/itemLocks';
 import { reactivateListing, readListing, removeListing, updateListing } from '../listings/listings';
 import { expireUnansweredOffers, readOfferAsParty, setOfferStatus } from '../offers/offers';
+import { openOrderThread } from '../offers/openOrderThread';
 import { createSettlement } from '../payments/paymentOperations';
 import type { UnitOfWork } from '../runtime/unitOfWork';
 import { readOrder, saveOrder } from './orders';
@@ -42,10 +43,11 @@ async function saveTransition(
   order: Order,
 ): Promise<Order> {
   if (order === previousOrder) return order;
-  let { pendingPayment } = order;
+  let { pendingPayment, offerId } = order;
   if (canBuyLabel(order) && !canBuyLabel(previousOrder)) {
     updateListing(work, order.listingId, { status: 'sold' });
-    await expireUnansweredOffers(work, order.listingId);
+    offerId ??= await openOrderThread(work, order);
+    await expireUnansweredOffers(work, order.listingId, offerId);
   } else if (isOrderClosed(order) && !isOrderClosed(previousOrder)) {
     pendingPayment = await createSettlement(work, order);
     if (order.status === 'completed') {
@@ -60,7 +62,7 @@ async function saveTransition(
       await releaseItems(work, order);
     }
   }
-  const savedOrder = { ...order, pendingPayment };
+  const savedOrder = { ...order, pendingPayment, offerId };
   saveOrder(work, savedOrder);
   return savedOrder;
 }
