@@ -32,6 +32,8 @@ test('goes from offer to counter to acceptance, which reserves the listing and e
   await buyer.tap('Make offer');
   await saveAddress(buyer);
   await buyer.fill('Your offer', '80');
+  await buyer.tap('Close');
+  await buyer.tap('Keep editing');
   await buyer.tap('Send offer');
   await buyer.fill('Message', 'Are they <b>varnished</b>?');
   await buyer.tap('Send');

@@ -1,6 +1,7 @@
+import { drawPaintPot } from '../../dev/artwork/packaging';
 import { writeFaults } from '../../dev/functions/devSettings';
 import { adminFirestore } from '../support/emulators';
-import { createPhotoFile } from '../support/images';
+import { createPhotoFile, renderJpeg } from '../support/images';
 import { readLiveItems } from '../support/items';
 import { expect, test } from './support/fixtures';
 import { openScan, saveItem } from './support/flows';
@@ -66,4 +67,33 @@ test('explains a denied camera permission and resumes after Settings', async ({ 
 
   await user.setOffline(true);
   await expect(user.getText('Scanning needs a connection')).toBeVisible();
+});
+
+test('opens a charged result after the user has left the scan screen', async ({ startUser }) => {
+  const user = await startUser();
+  const resumeRequests = await user.pauseRequests('**/identifyScan');
+  await openScan(user);
+  await user.tap('Capture');
+  await expect(user.getText('Reading the label…')).toBeVisible();
+  await user.tap('Back');
+  resumeRequests();
+  await expect(user.getInput('Name')).toHaveValue('Mephiston Red');
+});
+
+test('offers the next best matches for a name that several brands share', async ({ startUser }) => {
+  const user = await startUser();
+  const buffer = await renderJpeg(
+    drawPaintPot({
+      brand: '',
+      line: 'Acrylic',
+      name: 'Ultramarine Blue',
+      colorHex: '#2244AA',
+      capacity: '18 ml',
+    }),
+  );
+  await openScan(user);
+  await user.chooseFiles('Choose a photo', { name: 'pot.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(user.getText('Or is it one of these?')).toBeVisible();
+  await user.tap(/^Ultramarine Blue/);
+  await expect(user.getInput('Brand')).not.toHaveValue('');
 });

@@ -54,6 +54,7 @@ export const errorCodeSchema = z.enum([
   'inventory_incomplete',
   'import_too_large',
   'save_interrupted',
+  'trade_outdated',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

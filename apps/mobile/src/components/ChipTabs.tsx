@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { layoutStyles } from '@/theme/layoutStyles';
 import { Chip, ChipBar } from './Chip';
 
 interface ChipTabsProps<Value> {
@@ -14,16 +16,18 @@ export function ChipTabs<Value extends string>({
   onChange,
 }: ChipTabsProps<Value>): ReactNode {
   return (
-    <ChipBar label="Section">
-      {tabs.map((tab) => (
-        <Chip
-          key={tab.value}
-          label={tab.label}
-          count={tab.count || undefined}
-          isSelected={tab.value === value}
-          onPress={() => onChange(tab.value)}
-        />
-      ))}
-    </ChipBar>
+    <View style={layoutStyles.readableWidth}>
+      <ChipBar label="Section">
+        {tabs.map((tab) => (
+          <Chip
+            key={tab.value}
+            label={tab.label}
+            count={tab.count || undefined}
+            isSelected={tab.value === value}
+            onPress={() => onChange(tab.value)}
+          />
+        ))}
+      </ChipBar>
+    </View>
   );
 }

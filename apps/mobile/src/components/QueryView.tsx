@@ -60,7 +60,7 @@ export function DocumentView<Data>({
   return (
     <ScrollBody>
       {query.data === null ? (
-        <MissingState message={missingMessage} />
+        <MissingState message={missingMessage} onRetry={query.refetch} />
       ) : (
         <QueryPlaceholder query={query} />
       )}

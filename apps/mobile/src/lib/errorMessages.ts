@@ -57,6 +57,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   import_too_large: 'That file is over the 25 MB limit. Split it into smaller files.',
   save_interrupted:
     'The app closed partway through an import or a bulk change. Run it again to finish; nothing is added twice.',
+  trade_outdated: 'Their items have changed since this proposal. Ask them to send it again.',
 };
 
 export function getMessageForCode(code: ErrorCode): string {

@@ -1,18 +1,25 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { ConfirmSheet } from './ConfirmSheet';
+import { SheetDirtyContext } from './SheetDirtyContext';
 
 /** The actions of the back button, the back gesture and the Android back key. */
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /**
- * Asks before going back while `isDirty`. A screen that has saved leaves with `replace`, `popTo`
- * or `leaveAfterSave`, which are not questioned.
+ * While `isDirty`, asks before closing the enclosing sheet or going back from the screen. A screen
+ * that has saved leaves with `replace`, `popTo` or `leaveAfterSave`, which are not questioned.
  */
 export function DiscardGuard({ isDirty }: { isDirty: boolean }): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty, ({ data: { action } }) => {
+  const setSheetDirty = useContext(SheetDirtyContext);
+  useEffect(() => {
+    setSheetDirty?.(isDirty);
+    return () => setSheetDirty?.(false);
+  }, [setSheetDirty, isDirty]);
+
+  usePreventRemove(isDirty && !setSheetDirty, ({ data: { action } }) => {
     const isSaved = action.payload !== undefined && 'isSaved' in action.payload;
     if (BACK_ACTION_TYPES.includes(action.type) && !isSaved) setBlockedAction(action);
     else navigation.dispatch(action);

@@ -10,6 +10,7 @@ import { TextField } from '../form/TextField';
 import { useFieldBinding } from '../form/useFieldBinding';
 import { SubmitButton } from '../SubmitButton';
 import { Text } from '../Text';
+import { DiscardGuard } from './DiscardGuard';
 import { Sheet } from './Sheet';
 
 const formSchema = z
@@ -51,7 +52,6 @@ export function ReasonSheet({
   return (
     <Sheet
       title={title}
-      isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={
         <SubmitButton
@@ -70,6 +70,7 @@ export function ReasonSheet({
         />
       )}
       <TextField control={form.control} name="reason" label={inputLabel} multiline />
+      <DiscardGuard isDirty={form.formState.isDirty} />
     </Sheet>
   );
 }

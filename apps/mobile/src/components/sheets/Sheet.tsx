@@ -1,23 +1,24 @@
 import { RADII, SIZES, SPACING } from '@shelfwyrm/tokens';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDisclosure } from '@/lib/useDisclosure';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { layoutStyles } from '@/theme/layoutStyles';
+import { ButtonRow } from '../ButtonRow';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
+import { SheetDirtyContext } from './SheetDirtyContext';
 import { useSheetMotion } from './useSheetMotion';
 
 interface SheetProps {
   title: string;
   onClose: () => void;
-  /** Disables dismissal by drag or backdrop, so that typed text is not lost by accident. */
-  isDirty?: boolean;
   /** Fills the window's height and leaves scrolling to `children`, for a virtualized list. */
   isFullHeight?: boolean;
   /** iOS only. Setting it hides the sheet; it is called once UIKit has dismissed the modal. */
@@ -30,7 +31,6 @@ interface SheetProps {
 export function Sheet({
   title,
   onClose,
-  isDirty = false,
   isFullHeight,
   onHidden,
   footer,
@@ -38,7 +38,25 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const [isDirty, setIsDirty] = useState(false);
+  const discardPrompt = useDisclosure();
   const { dismiss, dragGesture, panelStyle, backdropStyle } = useSheetMotion(onClose, !isDirty);
+  const requestClose = isDirty ? discardPrompt.open : dismiss;
+  const actions = discardPrompt.isOpen ? (
+    <>
+      <Text role="alert" variant="bodyStrong">
+        Discard what you typed?
+      </Text>
+      <ButtonRow
+        buttons={[
+          { label: 'Keep editing', variant: 'secondary', onPress: discardPrompt.close },
+          { label: 'Discard', variant: 'danger', onPress: dismiss },
+        ]}
+      />
+    </>
+  ) : (
+    footer
+  );
 
   return (
     <Modal
@@ -49,7 +67,7 @@ export function Sheet({
       supportedOrientations={['portrait', 'landscape']}
       visible={!onHidden}
       onDismiss={onHidden}
-      onRequestClose={dismiss}
+      onRequestClose={requestClose}
     >
       <GestureHandlerRootView style={layoutStyles.fill}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
@@ -61,12 +79,11 @@ export function Sheet({
           <Pressable
             aria-hidden
             tabIndex={-1}
-            disabled={isDirty}
-            onPress={dismiss}
+            onPress={requestClose}
             style={[!isFullHeight && layoutStyles.grow, { height: top + SPACING.xl }]}
           />
           <Animated.View
-            onAccessibilityEscape={dismiss}
+            onAccessibilityEscape={requestClose}
             style={[
               layoutStyles.readableWidth,
               styles.panel,
@@ -82,7 +99,7 @@ export function Sheet({
                   <Text role="heading" variant="title" numberOfLines={3} style={layoutStyles.fill}>
                     {title}
                   </Text>
-                  <IconButton icon={X} label="Close" onPress={dismiss} />
+                  <IconButton icon={X} label="Close" onPress={requestClose} />
                 </Row>
               </View>
             </GestureDetector>
@@ -93,10 +110,10 @@ export function Sheet({
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
               >
-                {children}
+                <SheetDirtyContext value={setIsDirty}>{children}</SheetDirtyContext>
               </ScrollView>
             )}
-            {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+            {Boolean(actions) && <View style={styles.footer}>{actions}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

@@ -21,7 +21,7 @@ export function ArmyActions({ army }: { army: Army }): ReactNode {
       <IconButton icon={Pencil} label="Rename army" onPress={renameSheet.open} />
       <IconButton icon={Trash} label="Delete army" onPress={deleteSheet.open} />
       {renameSheet.isOpen && (
-        <Sheet title="Rename army" isDirty onClose={renameSheet.close}>
+        <Sheet title="Rename army" onClose={renameSheet.close}>
           <ArmyForm army={army} onSaved={renameSheet.close} />
         </Sheet>
       )}

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useInventory } from '@/auth/SessionContext';
 import { TextField } from '@/components/form/TextField';
+import { DiscardGuard } from '@/components/sheets/DiscardGuard';
 import { SubmitButton } from '@/components/SubmitButton';
 import { createId } from '@/lib/createId';
 
@@ -43,6 +44,7 @@ export function ArmyForm({ army, onSaved }: ArmyFormProps): ReactNode {
           saveArmies.mutate([{ id, name, faction: faction || null }]),
         )}
       />
+      <DiscardGuard isDirty={form.formState.isDirty} />
     </>
   );
 }

@@ -31,7 +31,7 @@ export function ArmyPickerSheet({
 
   if (isCreating) {
     return (
-      <Sheet title="New army" isDirty onClose={onClose}>
+      <Sheet title="New army" onClose={onClose}>
         <ArmyForm onSaved={selectArmy} />
       </Sheet>
     );

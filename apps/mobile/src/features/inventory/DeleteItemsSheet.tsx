@@ -30,7 +30,7 @@ export function DeleteItemsSheet({ items, onDeleted, onClose }: DeleteItemsSheet
     return (
       <ConfirmSheet
         title={getMessageForCode('item_listed')}
-        message={`${listedItem.name} is in a listing, so it can't be deleted yet.`}
+        message={`${listedItem.name} can't be deleted while it is listed, or while its sale is in progress.`}
         confirmLabel="View listing"
         onConfirm={() => navigation.navigate('Listing', { listingId })}
         onClose={onClose}

@@ -92,6 +92,7 @@ export function ItemList({
       getItemType={(entry) => (entry.startIndex === HEADER_INDEX ? 'header' : 'items')}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       ListHeaderComponent={header}
       ListEmptyComponent={<NoMatches filter={filter} />}
       contentContainerStyle={styles.content}

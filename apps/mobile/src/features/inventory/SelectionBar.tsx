@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { canUseMarketplace, isItemAvailable } from '@shelfwyrm/logic';
 import { LIMITS } from '@shelfwyrm/types';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { useInventoryState, useUser } from '@/auth/SessionContext';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -31,6 +32,16 @@ export function SelectionBar({ selectedIds, onSelectAll, onDone }: SelectionBarP
   const navigation = useNavigation();
   const assignSheet = useDisclosure();
   const deleteSheet = useDisclosure();
+
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDone();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused, onDone]);
 
   function sellItems(): void {
     if (sellableIds.length > LIMITS.bundleItemCount)

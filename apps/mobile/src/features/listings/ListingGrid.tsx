@@ -54,6 +54,7 @@ export function ListingGrid({
       refreshing={feed.isRefetching}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       ListFooterComponent={isComplete ? null : <QueryPlaceholder query={feed} />}
       contentContainerStyle={styles.content}
     />

@@ -14,6 +14,7 @@ import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { TextSection } from '@/components/TextSection';
 import { BundleArtwork } from '@/features/marketplace/BundleArtwork';
+import { SuspensionBanner } from '@/features/marketplace/SuspensionBanner';
 import { useReportPrompt } from '@/features/moderation/useReportPrompt';
 import { MemberRow } from '@/features/profile/MemberRow';
 import { BuyerActions } from './BuyerActions';
@@ -23,14 +24,16 @@ import { ListingStatusBanner } from './ListingStatusBanner';
 import { SellerActions } from './SellerActions';
 
 export function ListingPage({ listing }: { listing: Listing }): ReactNode {
-  const isSeller = useUser().id === listing.sellerId;
+  const user = useUser();
+  const isSeller = user.id === listing.sellerId;
   const reportPrompt = useReportPrompt({ targetType: 'listing', targetId: listing.id });
   const footer = isSeller
     ? isListingEditable(listing) && <SellerActions listing={listing} />
-    : isListingPublic(listing) && <BuyerActions listing={listing} />;
+    : isListingPublic(listing) && !user.suspended && <BuyerActions listing={listing} />;
 
   return (
     <ScrollBody footer={footer}>
+      <SuspensionBanner />
       <ListingStatusBanner listing={listing} />
       <BundleArtwork bundle={listing} variant="hero" />
       <Stack gap="xs">

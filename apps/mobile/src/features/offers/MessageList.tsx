@@ -51,6 +51,7 @@ export function MessageList({ offer }: { offer: Offer }): ReactNode {
       ref={scrollRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
         isFollowingRef.current =
@@ -62,6 +63,11 @@ export function MessageList({ offer }: { offer: Offer }): ReactNode {
       }
       contentContainerStyle={[layoutStyles.readableWidth, styles.content]}
     >
+      {messages.data?.length === 0 && (
+        <Text color="muted" align="center">
+          Questions about this order? Ask them here.
+        </Text>
+      )}
       {messages.loadMore && (
         <Button label="Earlier messages" variant="plain" onPress={messages.loadMore} />
       )}

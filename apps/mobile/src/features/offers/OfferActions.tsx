@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { calculateFees, isOfferAwaitingCheckout, isOfferUnanswered } from '@shelfwyrm/logic';
-import type { Offer } from '@shelfwyrm/types';
+import { AppError, getErrorCode, type Offer } from '@shelfwyrm/types';
 import type { ReactNode } from 'react';
 import { useListing } from '@/api/listings';
 import { useCallable } from '@/api/useCallable';
@@ -12,6 +12,12 @@ import { useFormatters } from '@/platform/useFormatters';
 import { OfferAmountSheet } from './OfferAmountSheet';
 import { TRADE_TERMS_NOTICE } from './offerLabels';
 
+/** On acceptance, an item error concerns the other party's items, which this user cannot review. */
+function rethrowAsOutdatedTrade(error: unknown): never {
+  const isItemError = ['items_changed', 'item_unavailable'].includes(getErrorCode(error));
+  throw isItemError ? new AppError('trade_outdated', String(error)) : error;
+}
+
 function useAcceptPrompt(
   { id: offerId, revision, amountCents }: Offer,
   isBuyer: boolean,
@@ -20,7 +26,7 @@ function useAcceptPrompt(
   const { formatDollars } = useFormatters();
   const action = {
     confirmLabel: 'Accept',
-    onConfirm: () => acceptOffer.mutateAsync({ offerId, revision }),
+    onConfirm: () => acceptOffer.mutateAsync({ offerId, revision }).catch(rethrowAsOutdatedTrade),
   };
   if (amountCents === null)
     return { ...action, title: 'Accept this trade?', message: TRADE_TERMS_NOTICE };

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useUser } from '@/auth/SessionContext';
 import { TextField } from '@/components/form/TextField';
+import { DiscardGuard } from '@/components/sheets/DiscardGuard';
 import { Sheet } from '@/components/sheets/Sheet';
 import { SubmitButton } from '@/components/SubmitButton';
 import { AddressForm } from '@/features/marketplace/AddressForm';
@@ -41,7 +42,7 @@ export function OfferAmountSheet({
 
   if (!hasAddress) {
     return (
-      <Sheet title="Shipping address" isDirty onClose={onClose}>
+      <Sheet title="Shipping address" onClose={onClose}>
         <AddressForm />
       </Sheet>
     );
@@ -49,7 +50,6 @@ export function OfferAmountSheet({
   return (
     <Sheet
       title={title}
-      isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={
         <SubmitButton
@@ -67,6 +67,7 @@ export function OfferAmountSheet({
         {...DOLLAR_INPUT_PROPS}
       />
       <TextField control={form.control} name="text" label="Note" placeholder="Optional" />
+      <DiscardGuard isDirty={form.formState.isDirty} />
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { estimateParcel } from '@shelfwyrm/logic';
+import { estimateParcel, isItemAvailable } from '@shelfwyrm/logic';
 import {
   itemSelectionsSchema,
   messageTextSchema,
@@ -21,6 +21,7 @@ import { DiscardGuard } from '@/components/sheets/DiscardGuard';
 import { SubmitButton } from '@/components/SubmitButton';
 import { formatParcel, parcelTextSchema } from '@/features/marketplace/formSchemas';
 import { ItemSelectionField, type SelectedItem } from '@/features/marketplace/ItemSelectionField';
+import { useMarketplace } from '@/features/marketplace/MarketplaceProvider';
 import { ParcelField } from '@/features/marketplace/ParcelField';
 import { SnapshotList } from '@/features/marketplace/SnapshotList';
 import { useRequestId } from '@/lib/useRequestId';
@@ -35,6 +36,20 @@ const formSchema = z.object({
   text: messageTextSchema,
 });
 
+/** Returns the items of the user's latest proposal for a listing that are still available. */
+function useProposedItems(listingId: string): SelectedItem[] {
+  const { items } = useInventory().store.getState();
+  const offer = useMarketplace().offers.data?.find(
+    (candidate) => candidate.listingId === listingId,
+  );
+  return (offer?.tradeItems ?? []).flatMap(({ itemId, quantity }) => {
+    const item = items.get(itemId);
+    return item && isItemAvailable(item)
+      ? { ...item, itemId, quantity: Math.min(quantity, item.quantity) }
+      : [];
+  });
+}
+
 interface TradeFormProps {
   listing: Listing;
   onProposed: (offerId: string) => void;
@@ -44,9 +59,14 @@ export function TradeForm({ listing, onProposed }: TradeFormProps): ReactNode {
   const inventory = useInventory();
   const { callFunction } = useBackend();
   const requestId = useRequestId();
+  const proposedItems = useProposedItems(listing.id);
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { items: [], parcel: formatParcel(estimateParcel([])), text: '' },
+    defaultValues: {
+      items: proposedItems,
+      parcel: formatParcel(estimateParcel(proposedItems)),
+      text: '',
+    },
   });
   const items = useFieldBinding(form.control, 'items');
   const proposeTrade = useMutation({

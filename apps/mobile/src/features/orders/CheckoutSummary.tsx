@@ -25,7 +25,14 @@ export function CheckoutSummary({ listing }: { listing: Listing }): ReactNode {
   const quote = useCallableQuery(
     'getCheckoutQuote',
     { listingId },
-    { gcTime: 0, dependencies: [shippingAddress?.zip, listing.priceCents] },
+    {
+      gcTime: 0,
+      dependencies: [
+        shippingAddress?.zip,
+        listing.priceCents,
+        listing.buyerId !== null && listing.orderId === null,
+      ],
+    },
   );
   const checkout = useCallable('checkout', {
     onError: ({ code }) => code === 'total_changed' && quote.refetch(),

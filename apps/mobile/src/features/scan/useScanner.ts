@@ -1,4 +1,4 @@
-import { getErrorCode, type ErrorCode, type Identification } from '@shelfwyrm/types';
+import { getErrorCode, type CallableResponse, type ErrorCode } from '@shelfwyrm/types';
 import { useMutation } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 import { useBackend } from '@/api/BackendContext';
@@ -29,7 +29,7 @@ export interface Scanner {
 }
 
 export function useScanner(
-  onIdentified: (photoUri: string, identification: Identification) => void,
+  onIdentified: (photoUri: string, response: CallableResponse<'identifyScan'>) => void,
 ): Scanner {
   const { callFunction } = useBackend();
   const { imageResizer, files } = usePlatform();
@@ -40,14 +40,11 @@ export function useScanner(
         requestId,
         imageBase64: fromByteArray(await files.readBytes(photoUri)),
       }),
+    onSuccess: (response, { photoUri }) => onIdentified(photoUri, response),
     onError: showErrorToast,
   });
 
-  function identifyPhoto(request: ScanRequest): void {
-    identification.mutate(request, {
-      onSuccess: (response) => onIdentified(request.photoUri, response),
-    });
-  }
+  const identifyPhoto = identification.mutate;
 
   const capture = useMutation({
     async mutationFn(getPhotoUri: () => Promise<string | undefined>) {

@@ -57,7 +57,7 @@ export function ArmiesScreen({ navigation }: ScreenProps<'Armies'>): ReactNode {
         )}
       </ScrollBody>
       {createSheet.isOpen && (
-        <Sheet title="New army" isDirty onClose={createSheet.close}>
+        <Sheet title="New army" onClose={createSheet.close}>
           <ArmyForm onSaved={openArmy} />
         </Sheet>
       )}

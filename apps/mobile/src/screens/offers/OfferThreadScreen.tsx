@@ -7,7 +7,7 @@ import type { ScreenProps } from '@/lib/routes';
 
 export function OfferThreadScreen({ route }: ScreenProps<'OfferThread'>): ReactNode {
   return (
-    <Screen title="Offer">
+    <Screen title="Conversation">
       <DocumentView
         query={useOffer(route.params.offerId)}
         missingMessage="This conversation was deleted."

@@ -4,6 +4,7 @@ import Package from 'lucide-react-native/icons/package';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useCallable } from '@/api/useCallable';
+import { useUser } from '@/auth/SessionContext';
 import { useSignOut } from '@/auth/useSignIn';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -15,6 +16,7 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useExport } from '@/features/importExport/useExport';
+import { formatCount } from '@/lib/formatCount';
 import type { ScreenProps } from '@/lib/routes';
 
 const CONSEQUENCES = [
@@ -37,6 +39,7 @@ const CONSEQUENCES = [
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
   const exportInventory = useExport();
+  const { packScans } = useUser();
   const signOut = useSignOut();
   const deleteAccount = useCallable('deleteAccount', {
     onSuccess: (response) => response.openOrders.length === 0 && signOut(),
@@ -84,6 +87,12 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
             </ListRow>
           ))}
         </RowGroup>
+        {packScans > 0 && (
+          <Banner
+            tone="warning"
+            message={`You lose your ${formatCount(packScans, 'unused pack scan')}.`}
+          />
+        )}
         <Banner
           tone="warning"
           message="This doesn't cancel Premium. Cancel a subscription in your app store."

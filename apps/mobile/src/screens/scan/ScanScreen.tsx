@@ -15,9 +15,12 @@ import { PaywallScreen } from './PaywallScreen';
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactNode {
   const quota = useScanQuota();
   const isOnline = useIsOnline();
-  const scanner = useScanner((photoUri, identification) =>
-    navigation.replace('ItemEditor', { mode: 'scan', photoUri, identification }),
-  );
+  const scanner = useScanner((photoUri, identification) => {
+    const params = { mode: 'scan', photoUri, identification } as const;
+    // A charged result opens even if the user left this screen while it ran.
+    if (navigation.isFocused()) navigation.replace('ItemEditor', params);
+    else if (identification.isCharged) navigation.push('ItemEditor', params);
+  });
 
   // The last scan is charged before its result arrives, so a running scan keeps the camera view.
   if (quota.chargeSource === null && !scanner.isBusy && !scanner.retryScan)
