@@ -14,6 +14,8 @@ import { buildListingFeedQuery, type ListingFilter } from './queries';
 export const FEED_PAGE_SIZE = 24;
 
 export interface ListingPage {
+  /** Every document that the page read, including those that the keywords exclude. */
+  documents: DocumentSnapshot[];
   listings: Listing[];
   /** `null` on the last page. */
   nextCursor: DocumentSnapshot | null;
@@ -34,6 +36,7 @@ export async function fetchListingPage(
     const { docs } = await getDocsFromServer(pageQuery);
     const listings = docs.map((snapshot) => listingSchema.parse(snapshot.data()));
     return {
+      documents: docs,
       listings: listings.filter((listing) => matchesListingSearch(listing, filter)),
       nextCursor: docs[FEED_PAGE_SIZE - 1] ?? null,
     };
