@@ -3,7 +3,7 @@ import { callableHandlers } from '@shelfwyrm/functions/callableHandlers';
 import { writeFaults } from '../../../dev/functions/devSettings';
 import { adminFirestore, createCallContext } from '../../support/emulators';
 import { createTestAccount } from '../../support/testAccounts';
-import { BUYER, openModerationQueue, SELLER } from '../support/marketplace';
+import { BUYER, openModerationQueue, searchFeed, SELLER } from '../support/marketplace';
 import { createSale } from '../support/orders';
 import { reviewScreen } from '../support/reviewScreen';
 import { reviewPushedScreen, reviewScrolledScreen, reviewSheet } from './navigation';
@@ -28,11 +28,11 @@ async function reviewListingScreens(device) {
 export async function reviewBuyerScreens(device) {
   await device.openTab('Discover');
   await reviewScreen(device, 'feed', /^\$\d/);
-  await device.search('frosthaven');
+  await searchFeed(device, 'frosthaven');
   await reviewPushedScreen(device, /Frosthaven/, 'listing', 'Priya Nair', () =>
     reviewListingScreens(device),
   );
-  await device.search('starter set');
+  await searchFeed(device, 'starter set');
   await reviewPushedScreen(device, /starter set/, 'listing-bundle', 'Priya Nair', () =>
     reviewScrolledScreen(device, 'listing-overlap', /^You own/),
   );

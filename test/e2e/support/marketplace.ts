@@ -32,9 +32,20 @@ export async function publishListing(
   };
 }
 
+const SEARCH_SETTLE_MS = 400;
+
+/** Waits out the search's debounce, which replaces the list and would swallow a tap in progress. */
+export async function searchFeed(device, keywords) {
+  await device.getControl('searchbox', 'Search listings').fill(keywords);
+  await device.page.evaluate(
+    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+    SEARCH_SETTLE_MS,
+  );
+}
+
 export async function openListing(device, { title }) {
   await device.openTab('Discover');
-  await device.getControl('searchbox', 'Search listings').fill(title);
+  await searchFeed(device, title);
   await device.tap(new RegExp(title));
 }
 
