@@ -13,8 +13,8 @@ import {
 
 const repeatCall = (...parameters) => Promise.all([1, 2, 3].map(() => callHandler(...parameters)));
 
-// A contended transaction mostly waits for locks, so the tests run concurrently.
-describe.concurrent('races', () => {
+// Races run one at a time, so that each contends only for its own locks.
+describe('races', () => {
   it('sells to one of 20 buyers', async () => {
     const { listingId, request } = await prepareCheckout();
     const buyers = await Promise.all(Array.from({ length: 20 }, () => createTrader({ items: [] })));

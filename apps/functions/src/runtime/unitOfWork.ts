@@ -1,6 +1,9 @@
 import { GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from './context';
 
+/** Contended transactions can exhaust the SDK's default of 5, which callers see as an internal error. */
+const MAX_ATTEMPT_COUNT = 8;
+
 /**
  * A transaction whose writes are deferred to its end. Firestore requires every read to precede
  * every write; deferring lets functions that do both call each other. A read does not see a queued write.
@@ -24,7 +27,9 @@ export function runTransaction<Result>(
   firestore: Firestore,
   task: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return firestore.runTransaction((transaction) => task(transaction).catch(rethrowAsRetryable));
+  return firestore.runTransaction((transaction) => task(transaction).catch(rethrowAsRetryable), {
+    maxAttempts: MAX_ATTEMPT_COUNT,
+  });
 }
 
 export function runUnitOfWork<Result>(
