@@ -1,6 +1,6 @@
 import type { ProductFields } from '@shelfwyrm/types';
 import { getOrCreate } from './getOrCreate';
-import { tokenizeText } from './text';
+import { createBarcodeKey, createNameKey } from './text';
 import { normalizePaintBrand } from './vocabulary';
 
 const DISTINGUISHING_FIELDS = [
@@ -18,11 +18,11 @@ type ProductIdentity = Record<(typeof DISTINGUISHING_FIELDS)[number] | 'name' | 
 const identityByProduct = new WeakMap<ProductFields, ProductIdentity>();
 
 function createKey(text: string | null): string {
-  return tokenizeText(text ?? '').join('');
+  return createNameKey(text ?? '');
 }
 
 function getIdentity(product: ProductFields): ProductIdentity {
-  const identity = identityByProduct.get(product) ?? {
+  return getOrCreate(identityByProduct, product, () => ({
     name: createKey(product.name),
     brand: createKey(product.brand && normalizePaintBrand(product.brand)),
     line: createKey(product.line),
@@ -30,11 +30,8 @@ function getIdentity(product: ProductFields): ProductIdentity {
     edition: createKey(product.edition).replace(/edition$/, ''),
     system: createKey(product.system),
     faction: createKey(product.faction),
-    // A UPC-A equals the EAN-13 with a leading zero.
-    barcode: createKey(product.barcode).replace(/^0+/, ''),
-  };
-  identityByProduct.set(product, identity);
-  return identity;
+    barcode: createBarcodeKey(createKey(product.barcode)),
+  }));
 }
 
 /**

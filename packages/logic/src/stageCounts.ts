@@ -37,6 +37,10 @@ export function getStageCounts({ stageCounts, condition, quantity }: Unit): Stag
   );
 }
 
+export function countModels(counts: StageCounts): number {
+  return paintingStageSchema.options.reduce((sum, stage) => sum + counts[stage], 0);
+}
+
 export function sumStageCounts(units: readonly Unit[]): StageCounts {
   const totals = createStageCounts('unassembled', 0);
   for (const counts of units.map(getStageCounts)) {

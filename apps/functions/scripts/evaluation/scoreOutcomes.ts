@@ -1,11 +1,11 @@
 import {
+  createBarcodeKey,
   createNameKey,
   findPaintBrand,
   findPaintLine,
   normalizePaintBrand,
 } from '@shelfwyrm/logic';
 import { CONFIDENCE_THRESHOLD, type ScanResult } from '@shelfwyrm/types';
-import { createBarcodeKey } from '../../src/catalog/catalog';
 import type { Label } from './labels';
 
 const UNTITLED_KINDS = ['paint', 'barcode', 'negative', 'loose_miniature'];

@@ -1,4 +1,4 @@
-import { createNameKey } from '@shelfwyrm/logic';
+import { createBarcodeKey, createNameKey, getOrCreate } from '@shelfwyrm/logic';
 import type { CatalogEntry } from './catalogEntry';
 import { createTrigramIndex } from './trigramIndex';
 
@@ -15,11 +15,6 @@ export interface Catalog {
   ) => CatalogEntry[];
 }
 
-/** A UPC-A equals the EAN-13 with a leading zero. */
-export function createBarcodeKey(barcode: string): string {
-  return barcode.replace(/^0+/, '');
-}
-
 /** Ignores punctuation, zero padding and the packaging suffix P: `WP2047P` equals `WP 2047`. */
 export function createProductCodeKey(productCode: string): string {
   return createNameKey(productCode).replace(/(?<!\d)0+(?=\d)|(?<=\d)p$/g, '');
@@ -33,9 +28,7 @@ function indexEntries(
   const entriesByKey = new Map<string, CatalogEntry[]>();
   for (const entry of entries) {
     for (const key of listValues(entry).map(createKey)) {
-      const group = entriesByKey.get(key);
-      if (group) group.push(entry);
-      else entriesByKey.set(key, [entry]);
+      getOrCreate(entriesByKey, key, () => []).push(entry);
     }
   }
   return (value) => entriesByKey.get(createKey(value)) ?? [];

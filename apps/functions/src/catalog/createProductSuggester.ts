@@ -2,7 +2,7 @@ import { createNameKey, getOrCreate, normalizePaintBrand, parseQueryTerms } from
 import type { CallableRequest, ProductFields } from '@shelfwyrm/types';
 import type { Catalog } from './catalog';
 import type { CatalogEntry } from './catalogEntry';
-import { isSameProduct } from './isSameProduct';
+import { isDuplicateRow } from './isDuplicateRow';
 import { createSuggestionIndex, type EntryMatch } from './suggestionIndex';
 
 const MAX_SUGGESTION_COUNT = 5;
@@ -51,7 +51,7 @@ function scorePopularity({ isStarter, popularity, isDiscontinued }: CatalogEntry
 /** Keeps `suggestions` distinct, bounded and sorted by descending score. The earlier entry wins a tie. */
 function insertSuggestion(suggestions: Suggestion[], fields: ProductFields, score: number): void {
   if (score <= (suggestions[MAX_SUGGESTION_COUNT - 1]?.score ?? -Infinity)) return;
-  const duplicate = suggestions.find((suggestion) => isSameProduct(suggestion.fields, fields));
+  const duplicate = suggestions.find((suggestion) => isDuplicateRow(suggestion.fields, fields));
   if (!duplicate) suggestions.push({ fields, score });
   else if (score > duplicate.score) Object.assign(duplicate, { fields, score });
   suggestions.sort((first, second) => second.score - first.score).splice(MAX_SUGGESTION_COUNT);

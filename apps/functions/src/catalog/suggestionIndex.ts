@@ -1,10 +1,10 @@
 import {
   createInvertedIndex,
+  createNameKey,
   extractCodeWords,
   extractTextWords,
   findPaintBrand,
   getOrCreate,
-  tokenizeText,
 } from '@shelfwyrm/logic';
 import type { CatalogEntry } from './catalogEntry';
 import { spellEdition } from './editions';
@@ -63,7 +63,7 @@ export function createSuggestionIndex(entries: readonly CatalogEntry[]): MatchEn
     for (const fieldName of CONTEXT_FIELDS) words.push(...getContextWords(fields[fieldName]));
     if (fields.edition) words.push(...getContextWords(spellEdition(fields.edition)));
     fullIndex.addDocument(words, fields.productCode ? extractCodeWords(fields.productCode) : []);
-    return tokenizeText(fields.name).join('');
+    return createNameKey(fields.name);
   });
 
   return (terms, mode, visitMatch) => {

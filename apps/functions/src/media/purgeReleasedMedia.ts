@@ -1,7 +1,7 @@
 import { DAY_MS } from '@shelfwyrm/logic';
-import type { Item } from '@shelfwyrm/types';
+import { getItems } from '../inventory/items';
 import type { ServerContext } from '../runtime/context';
-import { getCollection, queryDocuments } from '../runtime/documents';
+import { queryDocuments } from '../runtime/documents';
 import { runTransaction } from '../runtime/unitOfWork';
 import { getMediaCollection, getMediaReference, type MediaDocument } from './mediaRepository';
 
@@ -15,7 +15,7 @@ async function deleteUnlessReferenced(
   { key, ownerId }: ReleasedMedia,
 ): Promise<void> {
   const reference = getMediaReference(firestore, key);
-  const items = getCollection<Item>(firestore, `users/${ownerId}/items`);
+  const items = getItems(firestore, ownerId);
   await runTransaction(firestore, async (transaction) => {
     const referencingItems = await queryDocuments(
       items.where('photoKeys', 'array-contains', key),

@@ -1,3 +1,4 @@
+import { getOrCreate } from '@shelfwyrm/logic';
 import { loadUsZipCodes } from './zipCodes';
 
 const EARTH_RADIUS_MILES = 3958.8;
@@ -52,9 +53,7 @@ function calculateCentroidsByPrefix(): Map<string, Coordinates> {
     // The package stores unknown coordinates as 0.
     if (!row.latitude || !row.longitude) continue;
     const prefix = row.zip.slice(0, 3);
-    const points = pointsByPrefix.get(prefix) ?? [];
-    points.push(row);
-    pointsByPrefix.set(prefix, points);
+    getOrCreate(pointsByPrefix, prefix, () => []).push(row);
   }
   return new Map(
     [...pointsByPrefix].map(([prefix, points]) => [prefix, calculateCentroid(points)]),

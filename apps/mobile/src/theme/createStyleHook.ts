@@ -1,3 +1,4 @@
+import { getOrCreate } from '@shelfwyrm/logic';
 import type { Palette } from '@shelfwyrm/tokens';
 import { StyleSheet } from 'react-native';
 import { usePalette } from './ThemeContext';
@@ -8,13 +9,9 @@ export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
 ): () => Styles {
   const stylesByPalette = new Map<Palette, Styles>();
 
-  function getStyles(palette: Palette): Styles {
-    const styles = stylesByPalette.get(palette) ?? StyleSheet.create(buildStyles(palette));
-    stylesByPalette.set(palette, styles);
-    return styles;
-  }
-
   return function useStyles() {
-    return getStyles(usePalette());
+    return getOrCreate(stylesByPalette, usePalette(), (palette) =>
+      StyleSheet.create(buildStyles(palette)),
+    );
   };
 }

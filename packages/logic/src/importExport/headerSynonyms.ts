@@ -1,4 +1,4 @@
-import { createNameKey } from '../vocabulary';
+import { createNameKey } from '../text';
 import { IMPORT_FIELD_LABELS, IMPORT_FIELDS, type ImportField } from './importFields';
 
 /** In order of preference. A synonym that ends in `?` applies only if the column's values fit. */

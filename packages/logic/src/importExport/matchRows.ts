@@ -1,7 +1,8 @@
 import type { Item, ItemContent } from '@shelfwyrm/types';
 import { getOrCreate } from '../getOrCreate';
 import { isSameProduct } from '../productMatching';
-import { createNameKey, normalizePaintBrand } from '../vocabulary';
+import { createBarcodeKey, createNameKey } from '../text';
+import { normalizePaintBrand } from '../vocabulary';
 import { CONTENT_KEYS, getComparableValue } from './mergeContent';
 import type { ParsedRow } from './parseRow';
 
@@ -80,7 +81,7 @@ function createPasses(matches: readonly RowMatch[]): MatchPass[] {
       createKey: ({ category, name }) => `${category}\0${getTextKey(name)}`,
       isMatch: matchesProduct,
     },
-    { createKey: ({ barcode }) => getCodeKey(barcode).replace(/^0+/, ''), isMatch: matchesProduct },
+    { createKey: ({ barcode }) => createBarcodeKey(getCodeKey(barcode)), isMatch: matchesProduct },
     {
       createKey: ({ brand, productCode }) =>
         brand && getCodeKey(productCode)

@@ -4,10 +4,10 @@ import {
   paintingStageSchema,
   type ItemContent,
 } from '@shelfwyrm/types';
-import { resizeStageCounts } from '../stageCounts';
+import { countModels, resizeStageCounts } from '../stageCounts';
 import type { ImportField } from './importFields';
 import type { ParsedRow } from './parseRow';
-import { EMPTY_STAGE_COUNTS, sumStageCounts } from './readProgress';
+import { EMPTY_STAGE_COUNTS } from './readProgress';
 
 export type ContentKey = Exclude<keyof ItemContent, 'photoKeys'>;
 
@@ -46,7 +46,7 @@ export function mergeContent(
       content.notes = content.notes ? `${content.notes}\n${line}` : line;
   }
   if (typeof progress === 'object' && values.quantity === undefined) {
-    content.quantity = Math.max(content.quantity, sumStageCounts(progress));
+    content.quantity = Math.max(content.quantity, countModels(progress));
   }
   content.stageCounts =
     typeof progress === 'string'

@@ -1,12 +1,13 @@
 import type { ItemContent } from '@shelfwyrm/types';
 import { countUsedCells } from '../csv';
 import { getOrCreate } from '../getOrCreate';
+import { countModels } from '../stageCounts';
 import { decodeCellText, encodeCellText } from './cellText';
 import { isHeaderOfField } from './headerSynonyms';
 import { TEXT_FIELDS } from './importFields';
 import { readOwnershipStatus, readQuantity } from './readOwnership';
 import { readPrice } from './readPrice';
-import { readProgress, sumStageCounts, type PaintingProgress } from './readProgress';
+import { readProgress, type PaintingProgress } from './readProgress';
 import type { RowReader } from './RowReader';
 import type { MappedColumn } from './TableReader';
 import { parseCategory, parseColorHex, parseCondition, parseSource } from './valueSynonyms';
@@ -74,7 +75,7 @@ export function parseRow(reader: RowReader): ParsedRow {
   const quantity = readQuantity(reader);
   const ownershipStatus = readOwnershipStatus(reader, quantity);
   const progress = readProgress(reader, quantity);
-  if (typeof progress === 'object' && sumStageCounts(progress) > (quantity ?? Infinity)) {
+  if (typeof progress === 'object' && countModels(progress) > (quantity ?? Infinity)) {
     reader.addNotice('quantity', 'is less than the painting counts, so those were reduced to fit.');
   }
   const { pricePaidCents, currencyCode } = readPrice(reader, quantity);

@@ -5,6 +5,7 @@ import {
   type Item,
   type ItemContent,
 } from '@shelfwyrm/types';
+import { isItemLocked } from '../marketplace';
 import { createArmyResolver, indexArmyNames } from './armyResolver';
 import { ImportError } from './ImportError';
 import { IMPORT_FIELD_LABELS } from './importFields';
@@ -49,7 +50,7 @@ function createUpdatedContent(row: ParsedRow, item: Item): ItemContent {
       'You already own this, so it wasn’t added to your wishlist.',
     );
   }
-  if (item.listedIn !== null || item.tradeOfferId !== null) {
+  if (isItemLocked(item)) {
     const instruction =
       item.listedIn === null
         ? 'This item is in a trade. Finish or cancel it'

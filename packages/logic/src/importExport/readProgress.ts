@@ -1,5 +1,6 @@
 import { paintingStageSchema, type PaintingStage, type StageCounts } from '@shelfwyrm/types';
 import { getOrCreate } from '../getOrCreate';
+import { countModels } from '../stageCounts';
 import { parseCount } from './parseDecimal';
 import type { RowReader } from './RowReader';
 import type { TableReader } from './TableReader';
@@ -16,10 +17,6 @@ export const EMPTY_STAGE_COUNTS: StageCounts = {
   painted: 0,
 };
 const isCumulativeByTable = new WeakMap<TableReader, boolean>();
-
-export function sumStageCounts(counts: StageCounts): number {
-  return STAGES.reduce((sum, stage) => sum + counts[stage], 0);
-}
 
 /** Whether painted units also count as primed and assembled: 10 owned, 10 assembled, 4 painted. */
 function hasCumulativeCounts(table: TableReader): boolean {
@@ -73,7 +70,6 @@ export function readProgress(
   if (getOrCreate(isCumulativeByTable, reader.table, hasCumulativeCounts)) {
     counts = convertCumulativeCounts(counts);
   }
-  if (commonStage && quantity)
-    counts[commonStage] += Math.max(0, quantity - sumStageCounts(counts));
+  if (commonStage && quantity) counts[commonStage] += Math.max(0, quantity - countModels(counts));
   return counts;
 }

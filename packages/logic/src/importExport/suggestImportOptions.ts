@@ -1,11 +1,6 @@
 import { paintingStageSchema, type Category } from '@shelfwyrm/types';
-import {
-  COMPANIES,
-  createNameKey,
-  findPaintBrand,
-  GAME_SYSTEMS,
-  listSpellings,
-} from '../vocabulary';
+import { createNameKey } from '../text';
+import { COMPANIES, findPaintBrand, GAME_SYSTEMS, listSpellings } from '../vocabulary';
 import { decodeCellText } from './cellText';
 import { createHeaderKey } from './headerSynonyms';
 import type { ImportField } from './importFields';

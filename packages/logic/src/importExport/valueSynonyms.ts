@@ -5,7 +5,7 @@ import type {
   OwnershipStatus,
   PaintingStage,
 } from '@shelfwyrm/types';
-import { createNameKey } from '../vocabulary';
+import { createNameKey } from '../text';
 
 /** Each value is also a synonym of itself. */
 function createValueParser<Value extends string>(

@@ -7,14 +7,18 @@ export function canUseMarketplace({
   return country === 'US' && (shippingAddress === null || shippingAddress.country === 'US');
 }
 
+/** Whether `item` is listed or in a trade. */
+export function isItemLocked(item: Item): boolean {
+  return item.listedIn !== null || item.tradeOfferId !== null;
+}
+
 /** Whether `item` can be put in a listing or a trade. */
 export function isItemAvailable(item: Item): boolean {
   return (
     item.deletedAt === null &&
     item.ownershipStatus === 'owned' &&
     item.quantity > 0 &&
-    item.listedIn === null &&
-    item.tradeOfferId === null
+    !isItemLocked(item)
   );
 }
 

@@ -1,4 +1,4 @@
-import { tokenizeText } from '../text';
+import { createNameKey, tokenizeText } from '../text';
 
 const DIGIT_SEPARATOR_PATTERN = /([0-9０-９])[.,\-．，－](?=[0-9０-９])/g;
 const GRAY_PATTERN = /gr[ae]y/;
@@ -24,7 +24,7 @@ export function extractTextWords(text: string): string[] {
 
 /** Returns the forms in which `code` is typed: `WP-2047` yields `wp`, `2047` and `wp2047`. */
 export function extractCodeWords(code: string): string[] {
-  const compactCode = tokenizeText(code).join('');
+  const compactCode = createNameKey(code);
   const numbers = compactCode.match(/\d+/g) ?? [];
   return [...new Set([compactCode, ...extractTextWords(code), ...numbers])];
 }

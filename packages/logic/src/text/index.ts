@@ -1,1 +1,2 @@
+export * from './comparisonKeys';
 export * from './normalizeText';

@@ -1,4 +1,4 @@
-import { tokenizeText } from '../text';
+import { createNameKey } from '../text';
 import { INDIE_MINIATURE_BRANDS } from './indieMiniatureBrands';
 import { MAJOR_MINIATURE_BRANDS } from './majorMiniatureBrands';
 import type { PaintBrand, PaintLine } from './paintBrand';
@@ -10,11 +10,6 @@ export const PAINT_BRANDS: readonly PaintBrand[] = [
   ...INDIE_MINIATURE_BRANDS,
   ...SCALE_MODEL_BRANDS,
 ];
-
-/** Folds a name so that spellings which differ in case, accents, spacing or punctuation are equal. */
-export function createNameKey(name: string): string {
-  return tokenizeText(name).join('');
-}
 
 export function listSpellings(term: VocabularyTerm): string[] {
   return [term.name, ...term.aliases];

@@ -1,5 +1,5 @@
-import { createNameKey } from '@shelfwyrm/logic';
-import { createBarcodeKey, type Catalog } from '../../catalog/catalog';
+import { createBarcodeKey, createNameKey } from '@shelfwyrm/logic';
+import type { Catalog } from '../../catalog/catalog';
 import { CONFIDENCE, createResult, mergeResults, type Hypothesis } from './scanResults';
 
 /** Identifies a product by the first of `barcodes` that `catalog` holds. */

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isItemLocked } from '@shelfwyrm/logic';
 import {
   CONFIDENCE_THRESHOLD,
   createItemContent,
@@ -56,10 +57,7 @@ export function useItemForm(params: ItemEditorParams): ItemForm {
     .filter(([field, score]) => score < CONFIDENCE_THRESHOLD && !(field in dirtyFields))
     .map(([field]) => field);
 
-  const isLocked =
-    params.mode === 'edit' &&
-    sourceItem !== undefined &&
-    (sourceItem.listedIn ?? sourceItem.tradeOfferId) !== null;
+  const isLocked = params.mode === 'edit' && sourceItem !== undefined && isItemLocked(sourceItem);
   return {
     ...form,
     initialContent,

@@ -1,3 +1,4 @@
+import { countModels } from '@shelfwyrm/logic';
 import type { Tone } from '@shelfwyrm/tokens';
 import { paintingStageSchema, type PaintingStage, type StageCounts } from '@shelfwyrm/types';
 import type { ReactNode } from 'react';
@@ -23,7 +24,7 @@ export function PaintingProgress({
   counts: StageCounts;
   hasLegend?: boolean;
 }): ReactNode {
-  const total = Object.values(counts).reduce((sum, count) => sum + count, 0);
+  const total = countModels(counts);
   if (total === 0) return null;
   const label = `${Math.floor((100 * counts.painted) / total)}% painted · ${counts.painted} of ${total}`;
   return (

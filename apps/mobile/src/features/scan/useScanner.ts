@@ -44,13 +44,14 @@ export function useScanner(
     onError: showErrorToast,
   });
 
-  const identifyPhoto = identification.mutate;
-
   const capture = useMutation({
     async mutationFn(getPhotoUri: () => Promise<string | undefined>) {
       const uri = await getPhotoUri();
       if (uri)
-        identifyPhoto({ requestId: createId(), photoUri: await shrinkPhoto(imageResizer, uri) });
+        identification.mutate({
+          requestId: createId(),
+          photoUri: await shrinkPhoto(imageResizer, uri),
+        });
     },
     onError: showErrorToast,
   });
@@ -61,6 +62,6 @@ export function useScanner(
     isBusy: capture.isPending || identification.isPending,
     photoUri: identification.isPending ? identification.variables.photoUri : undefined,
     scanPhoto: capture.mutate,
-    retryScan: canRetry ? () => identifyPhoto(identification.variables) : undefined,
+    retryScan: canRetry ? () => identification.mutate(identification.variables) : undefined,
   };
 }

@@ -5,7 +5,7 @@ import type { ProductFieldName, ProductFields } from '@shelfwyrm/types';
  * Whether two catalog rows describe one product, possibly in different pot sizes or from
  * different sources. An unknown value conflicts with nothing.
  */
-export function isSameProduct(first: ProductFields, second: ProductFields): boolean {
+export function isDuplicateRow(first: ProductFields, second: ProductFields): boolean {
   const hasConflict = (fieldName: ProductFieldName): boolean => {
     const firstValue = first[fieldName];
     const secondValue = second[fieldName];
