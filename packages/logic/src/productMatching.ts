@@ -26,7 +26,7 @@ function getIdentity(product: ProductFields): ProductIdentity {
     name: createKey(product.name),
     brand: createKey(product.brand && normalizePaintBrand(product.brand)),
     line: createKey(product.line),
-    productCode: createKey(product.productCode).replace(/\W/g, ''),
+    productCode: createKey(product.productCode),
     edition: createKey(product.edition).replace(/edition$/, ''),
     system: createKey(product.system),
     faction: createKey(product.faction),

@@ -20,6 +20,7 @@ it.each([
   [{ category: 'book', edition: '4th' }, { category: 'book', edition: '5th' }, false],
   [{ category: 'book' }, { category: 'board_game' }, false],
   [{ name: 'ウォー' }, { name: 'кодекс' }, false],
+  [{ brand: 'Звезда', productCode: 'АКР-01' }, { brand: 'Звезда', productCode: 'МАКР-01' }, false],
   [{ name: '' }, { name: '' }, false],
 ])('compares %j with %j as %s', (first, second, expected) => {
   expect(isSameProduct(createProduct(first), createProduct(second))).toBe(expected);
